@@ -1,0 +1,124 @@
+import type { SkippedRow, SkipReason } from '@/types/consumption';
+import type { Instant } from '@/types/time';
+
+import { MAX_READING_KWH } from '../limits';
+import { MINUTE_MS, MINUTES_PER_HOUR, MINUTES_PER_QUARTER } from '../time/range';
+import { INVALID_TIME, NONEXISTENT_TIME, readRowTimes } from './row-times';
+import type { Row } from './split-rows';
+import type { Table } from './table';
+import { parseValue } from './value-text';
+import { TOTAL_PATTERN } from './vocabulary';
+
+/** Times are in minutes since the epoch. */
+export interface Reading {
+  startMinutes: number;
+  kWh: number;
+  lineNumber: number;
+}
+
+export interface TableReadings {
+  /** In chronological order, one for each time. */
+  readings: Reading[];
+  skippedRows: SkippedRow[];
+  /** The earliest time that is not on the hour, whether or not its row has a value. */
+  firstOffHourMinutes: number;
+}
+
+/** Blank rows, totals and repeated headers are layout, not failed readings. */
+function isLayoutRow(row: Row, table: Table, isBelowData: boolean): boolean {
+  const text = row.join('');
+  const isUnlabelledTotal = isBelowData && !row[table.timeColumns.dateIndex]?.trim();
+  return (
+    /^[\s,;]*$/.test(text) ||
+    TOTAL_PATTERN.test(text) ||
+    isUnlabelledTotal ||
+    text === table.header?.join('')
+  );
+}
+
+function createValueReader({ header, valueIndex, unitFactor }: Table): (row: Row) => number | null {
+  // Readings have about three decimals, so most cells repeat an earlier one.
+  const valuesByText = new Map<string, number | null>();
+  const labelCount = header ? header.findLastIndex((label) => label.trim() !== '') + 1 : Infinity;
+
+  return (row) => {
+    let text = row[valueIndex] ?? '';
+    if (
+      row.length > labelCount &&
+      row[labelCount] &&
+      /^\d+$/.test(row[labelCount]) &&
+      /^\s*-?\d+$/.test(text)
+    ) {
+      // An unquoted decimal comma split a number. Only the last column can be rejoined safely.
+      if (valueIndex !== labelCount - 1 || row[labelCount + 1]) return NaN;
+      text = `${text},${row[labelCount]}`;
+    }
+    let value = valuesByText.get(text);
+    if (value === undefined) {
+      value = parseValue(text);
+      valuesByText.set(text, value);
+    }
+    return value === null ? null : value * unitFactor;
+  };
+}
+
+function findSkipReason(startMinutes: number, kWh: number, nowMinutes: number): SkipReason | null {
+  if (startMinutes === NONEXISTENT_TIME) return 'nonexistent-time';
+  if (startMinutes % MINUTES_PER_QUARTER !== 0) return 'unaligned-time';
+  if (startMinutes > nowMinutes) return 'future-time';
+  if (kWh < 0) return 'negative-value';
+  return kWh <= MAX_READING_KWH ? null : 'invalid-value';
+}
+
+/** Sorts `readings` and keeps the last row of each repeated time. */
+function removeDuplicates(readings: Reading[], skippedRows: SkippedRow[]): Reading[] {
+  readings.sort(
+    (first, second) =>
+      first.startMinutes - second.startMinutes || first.lineNumber - second.lineNumber,
+  );
+  return readings.filter(({ startMinutes, lineNumber }, index) => {
+    const isSuperseded = readings[index + 1]?.startMinutes === startMinutes;
+    if (isSuperseded) skippedRows.push({ lineNumber, reason: 'duplicate-time' });
+    return !isSuperseded;
+  });
+}
+
+export function collectReadings(table: Table, now: Instant): TableReadings {
+  const times = readRowTimes(table);
+  const lastTimedIndex = times.findLastIndex((time) => time !== INVALID_TIME);
+  const readValue = createValueReader(table);
+  const nowMinutes = now / MINUTE_MS;
+  const readings: Reading[] = [];
+  const skippedRows: SkippedRow[] = [];
+  let firstOffHourMinutes = Infinity;
+  let previousMinutes = 0;
+  let isAscending = true;
+
+  table.dataRows.forEach((row, rowIndex) => {
+    const startMinutes = times[rowIndex] ?? INVALID_TIME;
+    const lineNumber = table.firstLineNumber + rowIndex;
+    if (startMinutes === INVALID_TIME) {
+      const isLayout = isLayoutRow(row, table, rowIndex > lastTimedIndex);
+      if (!isLayout) skippedRows.push({ lineNumber, reason: 'invalid-time' });
+      return;
+    }
+    if (startMinutes % MINUTES_PER_HOUR > 0 && startMinutes % MINUTES_PER_QUARTER === 0) {
+      firstOffHourMinutes = Math.min(firstOffHourMinutes, startMinutes);
+    }
+
+    const kWh = readValue(row);
+    if (kWh === null) return;
+    const reason = findSkipReason(startMinutes, kWh, nowMinutes);
+    if (reason) {
+      skippedRows.push({ lineNumber, reason });
+      return;
+    }
+    readings.push({ startMinutes, kWh, lineNumber });
+    if (startMinutes <= previousMinutes) isAscending = false;
+    previousMinutes = startMinutes;
+  });
+
+  const distinctReadings = isAscending ? readings : removeDuplicates(readings, skippedRows);
+  skippedRows.sort((first, second) => first.lineNumber - second.lineNumber);
+  return { readings: distinctReadings, skippedRows, firstOffHourMinutes };
+}

@@ -1,0 +1,26 @@
+// Estonian, English and Russian. Non-ASCII Estonian letters are matched by wildcards because a
+// Windows re-save turns them into replacement characters.
+
+export const CONSUMPTION_PATTERN =
+  /tarbi|v.{1,2}rgust|consum|usage|import|from (the )?(grid|network)|потребл|расход|из сети/i;
+
+export const PRODUCTION_PATTERN =
+  /tood(et|an)|tootmi|v.{1,2}rku|produc|generation|generated e|export|fe?ed.in|to (the )?(grid|network)|произв|выработ|генерац|отда[чн]|в сеть/i;
+
+/** Prices, costs, reactive energy and cumulative meter registers. */
+export const OTHER_MEASURE_PATTERN =
+  /hind|maksumus|price|cost|\beur|€|(\b[cs]|[cs]ent[is]?) ?\/ ?[km]wh|цен[аы]|стоимост|евро|kvar|rea[ck]ti|реактив|\bn.{1,2}it\b|meter reading|показани/i;
+
+/** An amount of energy whose direction is not stated. */
+export const QUANTITY_PATTERN =
+  /wh\b|kogus|energ|v.{2,4}rtus|amount|quantity|volume|value|вт|количеств|объ[её]м|энерг|значени/i;
+
+export const TOTAL_PATTERN = /kokku|summa|total|\bsum\b|итог|всего|сумма/i;
+
+export const EIC_PATTERN = /\b\d\dZ[A-Z\d-]{12}[A-Z\d]\b/i;
+
+/** Returns the factor that converts values under the column label `label` to kWh. */
+export function getUnitFactor(label: string): number {
+  if (/\bmwh\b|мвт/i.test(label)) return 1000;
+  return /\bwh\b|[^к]вт.?ч/i.test(label) ? 0.001 : 1;
+}
