@@ -24,12 +24,12 @@ export interface TableReadings {
   firstOffHourMinutes: number;
 }
 
-/** Blank rows, totals and repeated headers are layout, not failed readings. */
+/** Blank rows, rules, totals and repeated headers are layout, not failed readings. */
 function isLayoutRow(row: Row, table: Table, isBelowData: boolean): boolean {
   const text = row.join('');
   const isUnlabelledTotal = isBelowData && !row[table.timeColumns.dateIndex]?.trim();
   return (
-    /^[\s,;]*$/.test(text) ||
+    !/[\da-zа-я]/i.test(text) ||
     TOTAL_PATTERN.test(text) ||
     isUnlabelledTotal ||
     text === table.header?.join('')

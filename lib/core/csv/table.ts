@@ -8,6 +8,7 @@ import {
   CONSUMPTION_PATTERN,
   EIC_PATTERN,
   getUnitFactor,
+  INTERVAL_END_LABEL_PATTERN,
   OTHER_MEASURE_PATTERN,
   PRODUCTION_PATTERN,
   QUANTITY_PATTERN,
@@ -112,6 +113,11 @@ export function findTable(rows: readonly Row[]): Table {
 
   const timeColumns = findTimeColumns(dataRows, sample);
   if (!timeColumns) throw createMissingTableError(rows);
+  if (
+    INTERVAL_END_LABEL_PATTERN.test(header?.[timeColumns.timeIndex ?? timeColumns.dateIndex] ?? '')
+  ) {
+    throw new AppError('ambiguous-columns', "table has each interval's end but not its start");
+  }
   const valueIndex = findValueIndex({ preamble, header, sample });
   return {
     header,

@@ -15,12 +15,15 @@ export const OTHER_MEASURE_PATTERN =
 export const QUANTITY_PATTERN =
   /wh\b|kogus|energ|v.{2,4}rtus|amount|quantity|volume|value|вт|количеств|объ[её]м|энерг|значени/i;
 
+export const INTERVAL_END_LABEL_PATTERN = /^\s*(l.{1,2}pp|end\b|конец|окончание)/i;
+
 export const TOTAL_PATTERN = /kokku|summa|total|\bsum\b|итог|всего|сумма/i;
 
 export const EIC_PATTERN = /\b\d\dZ[A-Z\d-]{12}[A-Z\d]\b/i;
 
 /** Returns the factor that converts values under the column label `label` to kWh. */
 export function getUnitFactor(label: string): number {
-  if (/\bmwh\b|мвт/i.test(label)) return 1000;
-  return /\bwh\b|[^к]вт.?ч/i.test(label) ? 0.001 : 1;
+  if (/k.?wh|к.?вт/i.test(label)) return 1;
+  if (/mwh|мвт/i.test(label)) return 1000;
+  return /wh\b|вт.?ч/i.test(label) ? 0.001 : 1;
 }
