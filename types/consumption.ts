@@ -2,6 +2,9 @@ import type { HourlySeries, Instant, TimeRange } from './time';
 
 export type ImportSource = 'csv' | 'api';
 
+/** `replace` deletes all stored imports first. */
+export type ImportMode = 'merge' | 'replace';
+
 export interface ImportRecord extends TimeRange {
   id: number;
   source: ImportSource;

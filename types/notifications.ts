@@ -13,15 +13,16 @@ export interface Reminder {
 export type AlertSkipReason =
   'insufficient-consumption' | 'insufficient-prices' | 'no-spot-offer' | 'not-deliverable';
 
-export type AlertCheck =
-  | { outcome: 'skipped'; reason: AlertSkipReason }
-  | {
-      outcome: 'stale' | 'competitive';
-      userCents: number;
-      marketCents: number;
-      /** The user's energy cost minus the market's over the 30 days. */
-      monthlyDifferenceEur: number;
-    };
+/** Both prices are per kWh, with VAT, and weighted by the user's load profile. */
+export interface AlertComparison {
+  outcome: 'stale' | 'competitive';
+  userCents: number;
+  marketCents: number;
+  /** The user's energy cost minus the market's over the 30 days. */
+  monthlyDifferenceEur: number;
+}
+
+export type AlertCheck = AlertComparison | { outcome: 'skipped'; reason: AlertSkipReason };
 
 export interface AlertState {
   packageId: string;

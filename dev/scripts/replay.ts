@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import Papa from 'papaparse';
 
 import { analyzePeriod, getRequiredPriceRange } from '@/lib/core/comparison/analysis';
-import { resolvePeriod } from '@/lib/core/comparison/period';
+import { getPeriodRange } from '@/lib/core/comparison/period';
 import { buildReport } from '@/lib/core/comparison/report';
 import { readConsumptionFile } from '@/lib/core/csv/read-consumption';
 import { AppError } from '@/lib/core/errors';
@@ -80,7 +80,7 @@ async function describeComparison(
   { pricesPath, cataloguePath, months }: ComparisonOptions,
 ) {
   const { entries } = parseCatalogue(JSON.parse(await readFile(cataloguePath, 'utf8')));
-  const range = resolvePeriod({ kind: 'recent', months }, series);
+  const range = getPeriodRange({ kind: 'recent', months }, series);
   const consumption = combineSeries(range, [sliceSeries(series, range)]);
   const prices = toHourlyPrices(await readPrices(pricesPath), getRequiredPriceRange(range));
   const analysis = analyzePeriod(consumption, prices, DEFAULT_SETTINGS);

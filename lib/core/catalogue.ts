@@ -7,10 +7,14 @@ import { countDaysBetween } from './time/calendar-day';
 const MAX_ENTRY_AGE_DAYS = 60;
 const SHORT_CONTRACT_MONTHS = 12;
 
+export const CONTRACT_LENGTH_FILTERS = ['all', 'short', 'long', 'unstated'] as const;
+
 export interface OfferFilter {
   type: TariffType | 'all';
-  contractLength: 'all' | 'short' | 'long' | 'unstated';
+  contractLength: (typeof CONTRACT_LENGTH_FILTERS)[number];
 }
+
+export const NO_FILTER: OfferFilter = { type: 'all', contractLength: 'all' };
 
 export function isEntryOutdated(entry: CatalogueEntry, today: CalendarDay): boolean {
   return countDaysBetween(entry.validAsOf, today) > MAX_ENTRY_AGE_DAYS;

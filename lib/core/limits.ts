@@ -10,7 +10,8 @@ export const MAX_NAME_LENGTH = 120;
 
 /** Plausibility bounds, shared by the package form and the catalogue parser. */
 export const OFFER_LIMITS = {
-  rateCents: { min: 0.01, max: 200 },
+  // The minimum also refuses a rate typed in euros, such as 0.12.
+  rateCents: { min: 1, max: 200 },
   marginCents: { min: -20, max: 50 },
   fixedSharePct: { min: 0, max: 100 },
   monthlyFeeEur: { min: 0, max: 100 },

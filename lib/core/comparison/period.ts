@@ -26,22 +26,26 @@ export type Period = { kind: 'recent'; months: number } | CustomPeriod;
 export function validateCustomPeriod(
   { firstDay, lastDay }: CustomPeriod,
   dataRange: TimeRange,
-): PeriodErrorCode | null {
-  if (firstDay >= lastDay) return 'period-reversed';
-  if (firstDay < getCalendarDay(dataRange.from) || lastDay > getLastDay(dataRange)) {
-    return 'period-outside-data';
-  }
-  return lastDay >= addCalendarMonths(firstDay, MAX_CUSTOM_PERIOD_MONTHS)
-    ? 'period-too-long'
-    : null;
+): { code: PeriodErrorCode; field: 'firstDay' | 'lastDay' } | null {
+  if (firstDay >= lastDay) return { code: 'period-reversed', field: 'lastDay' };
+  if (firstDay < getCalendarDay(dataRange.from))
+    return { code: 'period-outside-data', field: 'firstDay' };
+  if (lastDay > getLastDay(dataRange)) return { code: 'period-outside-data', field: 'lastDay' };
+  const isTooLong = lastDay >= addCalendarMonths(firstDay, MAX_CUSTOM_PERIOD_MONTHS);
+  return isTooLong ? { code: 'period-too-long', field: 'lastDay' } : null;
 }
 
-export function resolvePeriod(period: Period, dataRange: TimeRange): TimeRange {
-  if (period.kind === 'recent') return getTrailingMonths(dataRange.to, period.months);
-  const errorCode = validateCustomPeriod(period, dataRange);
-  if (errorCode)
-    throw new AppError(errorCode, `firstDay ${period.firstDay}, lastDay ${period.lastDay}`);
-  return intersectRanges(getDayRange(period.firstDay, period.lastDay), dataRange);
+export function getPeriodRange(period: Period, dataRange: TimeRange): TimeRange {
+  return period.kind === 'recent'
+    ? getTrailingMonths(dataRange.to, period.months)
+    : getDayRange(period.firstDay, period.lastDay);
+}
+
+export function assertValidPeriod(period: Period, dataRange: TimeRange): void {
+  if (period.kind === 'recent') return;
+  const error = validateCustomPeriod(period, dataRange);
+  if (error)
+    throw new AppError(error.code, `firstDay ${period.firstDay}, lastDay ${period.lastDay}`);
 }
 
 /** Returns the newest 12 months of `dataRange`, or all of it when it is shorter. */

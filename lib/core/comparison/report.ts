@@ -1,6 +1,11 @@
 import type { Offer, Package } from '@/types/package';
 
-import { findCheapestSpot, rankOffers, type BacktestResult } from '../pricing/backtest';
+import {
+  findCheapestSpot,
+  findCheapestWithFees,
+  rankOffers,
+  type BacktestResult,
+} from '../pricing/backtest';
 import type { PeriodAnalysis } from './analysis';
 import { scaleSpotPrices } from './season';
 import { buildVerdict, getPaybackMonths, type Verdict } from './verdict';
@@ -9,6 +14,8 @@ export interface RankedResult extends BacktestResult {
   /** 1 for the lowest energy cost. */
   rank: number;
   isCurrent: boolean;
+  /** The best of several results once fees are counted. */
+  isBest: boolean;
   /** Energy cost minus the current package's. Null for the current package or without one. */
   differenceEur: number | null;
   /** Energy cost as a fraction of the highest one, from 0 to 1. */
@@ -74,6 +81,7 @@ export function buildReport(input: ReportInput): ComparisonReport | null {
       ...compareWithCurrent(result),
       rank: index + 1,
       isCurrent: result === currentResult,
+      isBest: result === verdict.best && results.length > 1,
       costFraction: result.totalEur > 0 ? result.totalEur / maxTotalEur : 0,
       atYearPricesEur: seasonResults.find(({ offer }) => offer === result.offer)?.totalEur ?? null,
     })),
@@ -81,4 +89,11 @@ export function buildReport(input: ReportInput): ComparisonReport | null {
     seasonVerdict: seasonVerdict?.best.offer === verdict.best.offer ? null : seasonVerdict,
     breakEvenCents: cheapestSpot?.effectiveCents ?? null,
   };
+}
+
+/** Returns the current package and the best alternative, as far as they exist. */
+export function getChartedResults({ results }: ComparisonReport): RankedResult[] {
+  const current = results.find((result) => result.isCurrent);
+  const bestAlternative = findCheapestWithFees(results.filter((result) => !result.isCurrent));
+  return [current, bestAlternative].filter((result) => result !== undefined);
 }

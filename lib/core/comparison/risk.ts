@@ -30,6 +30,8 @@ export interface RiskReport {
   fixed: BacktestResult;
   years: RiskYear[];
   worstYear: RiskYear;
+  /** The number of years in which spot is cheaper than the fixed-rate offer. */
+  spotWinCount: number;
   /** Years left out because too few of their prices are known. */
   missingYears: number[];
 }
@@ -101,5 +103,14 @@ export function buildRiskReport(
 
   const worstYear = findMinBy(years, ({ spotEur }) => -spotEur);
   if (!worstYear) return null;
-  return { range: baseUsage.range, spotOffer: spot.offer, fixed, years, worstYear, missingYears };
+  const spotWinCount = years.filter(({ spotEur, fixedEur }) => spotEur < fixedEur).length;
+  return {
+    range: baseUsage.range,
+    spotOffer: spot.offer,
+    fixed,
+    years,
+    worstYear,
+    spotWinCount,
+    missingYears,
+  };
 }

@@ -13,6 +13,11 @@ export interface Verdict {
   energyWinner: BacktestResult | null;
 }
 
+export function classifyDifference(differenceEur: number): 'cheaper' | 'equal' | 'costlier' {
+  if (Math.abs(differenceEur) < MIN_SAVING_EUR) return 'equal';
+  return differenceEur < 0 ? 'cheaper' : 'costlier';
+}
+
 /** `results` must be ranked by energy cost. Returns null when there are none. */
 export function buildVerdict(
   results: readonly BacktestResult[],

@@ -9,7 +9,8 @@ import { floorInstant, HOUR_MS, QUARTER_MS, splitRange } from '../time/range';
 import { getDayRange } from '../time/tallinn-calendar';
 import { toHourlyPrices } from './hourly-prices';
 
-export type PriceResolution = 'hour' | 'quarter';
+export const PRICE_RESOLUTIONS = ['hour', 'quarter'] as const;
+export type PriceResolution = (typeof PRICE_RESOLUTIONS)[number];
 export type PriceLevel = 'cheap' | 'normal' | 'expensive';
 
 export interface PriceSlot extends TimeRange {

@@ -75,9 +75,9 @@ export function findCheapestSpot(
   return rankOffers(spotOffers, usage, vatPct)[0];
 }
 
-export function findCheapestWithFees(
-  results: readonly BacktestResult[],
-): BacktestResult | undefined {
+export function findCheapestWithFees<Result extends BacktestResult>(
+  results: readonly Result[],
+): Result | undefined {
   return findMinBy(results, (result) => result.totalWithFeesEur);
 }
 

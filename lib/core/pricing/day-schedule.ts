@@ -13,16 +13,15 @@ import {
   listWallHours,
 } from '../time/tallinn-calendar';
 
-export const DAY_SCHEDULE_FIELDS = [
-  'dayStart',
-  'dayEnd',
-  'dayWeekdaysOnly',
-  'holidaysAreNight',
-] as const;
+const DAY_SCHEDULE_FIELDS = ['dayStart', 'dayEnd', 'dayWeekdaysOnly', 'holidaysAreNight'] as const;
 
 export type DaySchedule = Pick<Settings, (typeof DAY_SCHEDULE_FIELDS)[number]>;
 
 const WEEKEND_START_HOUR = 5 * HOURS_PER_DAY;
+
+export function isSameSchedule(first: DaySchedule, second: DaySchedule): boolean {
+  return DAY_SCHEDULE_FIELDS.every((field) => first[field] === second[field]);
+}
 
 function isDayRateHour(wallHour: number, schedule: DaySchedule): boolean {
   if (schedule.dayWeekdaysOnly && getHourOfWeek(wallHour) >= WEEKEND_START_HOUR) return false;

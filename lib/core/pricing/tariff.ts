@@ -1,5 +1,6 @@
 import type { Offer, Tariff } from '@/types/package';
 
+export const TARIFF_TYPES = ['fixed', 'spot', 'daynight', 'mixed'] satisfies Tariff['type'][];
 export const CENTS_PER_EUR = 100;
 export const KWH_PER_MWH = 1000;
 

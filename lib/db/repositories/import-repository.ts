@@ -1,13 +1,11 @@
 import { and, count, desc, eq, getTableColumns, max, min, sql } from 'drizzle-orm';
 
 import { HOUR_MS } from '@/lib/core/time/range';
-import type { ImportDraft, ImportRecord } from '@/types/consumption';
+import type { ImportDraft, ImportMode, ImportRecord } from '@/types/consumption';
 import type { HourlySeries, Instant } from '@/types/time';
 
 import type { Database, Orm } from '../database';
 import { imports, readings } from '../schema';
-
-export type ImportMode = 'merge' | 'replace';
 
 function listRecords(orm: Orm): Promise<ImportRecord[]> {
   const { revision, ...recordColumns } = getTableColumns(imports);

@@ -8,6 +8,6 @@ import { systemClock } from './system-clock';
 export const baseServices: BaseServices = {
   clock: systemClock,
   keyValueStore: AsyncStorage,
-  openSqlConnection: openSqliteConnection,
+  openSqlConnection: () => openSqliteConnection('vooluvaht.db'),
   getDeviceLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
 };

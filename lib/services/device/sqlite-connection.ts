@@ -2,11 +2,9 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqlConnection } from '@/lib/db/database';
 
-const DATABASE_FILE_NAME = 'vooluvaht.db';
-
 /** Uses only expo-sqlite's asynchronous API, so no query blocks the UI thread. */
-export async function openSqliteConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+export async function openSqliteConnection(fileName: string): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(fileName);
   return {
     async executeStatement(sql, params = []) {
       const statement = await database.prepareAsync(sql);

@@ -1,0 +1,32 @@
+import { getLatestYear } from '@/lib/core/comparison/period';
+import { buildRiskReport, getRiskPriceRange } from '@/lib/core/comparison/risk';
+import { buildUsageReport } from '@/lib/core/comparison/usage-report';
+import { assertAllowedByPlan } from '@/lib/core/plan';
+
+import { createThunk } from '../create-thunk';
+import { selectIsPro } from '../selectors/app-selectors';
+import { requireDataRange } from '../selectors/import-selectors';
+import { selectCatalogueEntries } from '../selectors/package-selectors';
+import { loadPriceHistory, type DownloadObserver } from './price-history-thunks';
+
+export const loadUsageReport = createThunk(
+  async ({ dispatch, getState, repositories }, observer?: DownloadObserver) => {
+    const range = getLatestYear(requireDataRange(getState()));
+    const { prices, errorCode } = await dispatch(loadPriceHistory(range, observer));
+    const consumption = await repositories.readings.loadConsumption(range);
+    return { report: buildUsageReport(consumption, prices, getState().settings), errorCode };
+  },
+);
+
+export const loadRiskReport = createThunk(
+  async ({ dispatch, getState, repositories }, observer?: DownloadObserver) => {
+    assertAllowedByPlan({ feature: 'risk' }, selectIsPro(getState()));
+    const range = getLatestYear(requireDataRange(getState()));
+    const { prices, errorCode } = await dispatch(
+      loadPriceHistory(getRiskPriceRange(range), observer),
+    );
+    const consumption = await repositories.readings.loadConsumption(range);
+    const offers = [...getState().packages, ...selectCatalogueEntries(getState())];
+    return { report: buildRiskReport(consumption, prices, offers, getState().settings), errorCode };
+  },
+);

@@ -1,0 +1,41 @@
+import { getErrorCode } from '@/lib/core/errors';
+import { mergePrices } from '@/lib/core/prices/history';
+import { addDays } from '@/lib/core/time/calendar-day';
+import { getCalendarDay, getDayRange } from '@/lib/core/time/tallinn-calendar';
+
+import { createSingleFlightThunk } from '../create-thunk';
+import { catalogueSlice, pricesSlice } from '../slices/refreshable-slices';
+
+export const refreshPrices = createSingleFlightThunk(
+  async ({ dispatch, getState, services, documents, runWrite }) => {
+    const { actions } = pricesSlice;
+    const today = getCalendarDay(services.clock.getTime());
+    const range = getDayRange(today, addDays(today, 1));
+    dispatch(actions.startRefresh());
+    try {
+      const fetched = await services.gridOperator.getPrices(range.from, range.to);
+      const prices = mergePrices(getState().prices.data?.prices ?? [], fetched, range);
+      const cache = { prices, fetchedAt: services.clock.getTime() };
+      // Shown before it is cached, so that a full disk does not hide today's prices.
+      dispatch(actions.completeRefresh(cache));
+      await runWrite(() => documents.priceCache.save(cache));
+    } catch (error) {
+      dispatch(actions.failRefresh(getErrorCode(error)));
+    }
+  },
+);
+
+export const refreshCatalogue = createSingleFlightThunk(
+  async ({ dispatch, services, repositories, runWrite }) => {
+    const { actions } = catalogueSlice;
+    dispatch(actions.startRefresh());
+    try {
+      const fetched = await services.catalogueSource.getCatalogue();
+      const catalogue = { ...fetched, fetchedAt: services.clock.getTime() };
+      await runWrite(() => repositories.catalogue.replaceCatalogue(catalogue));
+      dispatch(actions.completeRefresh(catalogue));
+    } catch (error) {
+      dispatch(actions.failRefresh(getErrorCode(error)));
+    }
+  },
+);
