@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/design';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+const BANNER_ICONS = {
+  accent: 'info',
+  success: 'check',
+  warning: 'warning',
+  danger: 'warning',
+} as const;
+
+interface BannerProps {
+  tone?: keyof typeof BANNER_ICONS;
+  title?: string;
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({ tone = 'accent', title, message, action }: BannerProps) {
+  const isAnnounced = tone !== 'accent';
+  return (
+    <Card
+      tone={tone}
+      role={isAnnounced ? 'alert' : undefined}
+      aria-live={isAnnounced ? 'polite' : undefined}
+      style={action && styles.withAction}
+    >
+      <Stack direction="row" style={styles.content}>
+        <Icon name={BANNER_ICONS[tone]} size={20} tone={tone} />
+        <Stack gap="xs" isFlexible>
+          {title !== undefined && <Text variant="label">{title}</Text>}
+          <Text variant="explanation">{message}</Text>
+        </Stack>
+      </Stack>
+      {action && <Button variant="plain" {...action} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'flex-start' },
+  withAction: { gap: 0, paddingBottom: SPACING.xs },
+});

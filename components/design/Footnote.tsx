@@ -1,0 +1,9 @@
+import { Text } from './Text';
+
+export function Footnote({ children }: { children: string }) {
+  return (
+    <Text variant="caption" tone="muted">
+      {children}
+    </Text>
+  );
+}
