@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+
+import { IconDisc, Stack, Text } from '@/components/design';
+import { SPACING, type Tone } from '@/constants/design';
+import type { IconName } from '@/constants/icons';
+import { useIsCompact } from '@/hooks/use-is-compact';
+
+interface DiscHeadingProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  isSmall?: boolean;
+}
+
+export function DiscHeading({ icon, tone, title, message, isSmall = false }: DiscHeadingProps) {
+  const isCompact = useIsCompact();
+  return (
+    <Stack isCentered style={styles.heading}>
+      <IconDisc icon={icon} tone={tone} size={isSmall || isCompact ? 96 : 160} />
+      <Text role="heading" variant="pageTitle" isCentered>
+        {title}
+      </Text>
+      <Text tone="muted" isCentered>
+        {message}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { marginBottom: SPACING.md } });

@@ -1,0 +1,34 @@
+import { Banner } from '@/components/design';
+import { useLocalizer } from '@/hooks/use-localizer';
+import type { ComparisonReport } from '@/lib/core/comparison/report';
+import type { PeriodUsage } from '@/lib/core/pricing/usage';
+import { describeVerdict, listVerdictNotes } from '@/lib/i18n/verdict-messages';
+
+import { SummaryCard } from '../cards/SummaryCard';
+
+export function VerdictCard({ report, usage }: { report: ComparisonReport; usage: PeriodUsage }) {
+  const localizer = useLocalizer();
+  const { t, formatDayRange, formatEur, formatKWh, formatPercent } = localizer;
+  const { best, outcome, savingEur } = report.seasonVerdict ?? report.verdict;
+  const isSwitch = outcome === 'switch';
+  const notes = listVerdictNotes(localizer, report);
+
+  return (
+    <>
+      <SummaryCard
+        label={t(report.seasonVerdict ? 'verdict.estimateLabel' : 'verdict.label')}
+        sentence={describeVerdict(localizer, report.seasonVerdict ?? report.verdict)}
+        figure={formatEur(isSwitch ? savingEur : best.totalWithFeesEur)}
+        figureTone={isSwitch ? 'success' : undefined}
+        caption={`${t(isSwitch ? 'verdict.savingCaption' : 'verdict.costCaption')}\n${formatDayRange(usage.range)}`}
+        details={[
+          { label: t('results.energy'), value: formatEur(best.totalEur) },
+          { label: t('results.fees'), value: formatEur(best.feesEur) },
+          { label: t('results.consumption'), value: formatKWh(usage.kWh, 0) },
+          { label: t('results.coverage'), value: formatPercent(usage.coveragePct) },
+        ]}
+      />
+      {notes.length > 0 && <Banner message={notes.join('\n\n')} />}
+    </>
+  );
+}

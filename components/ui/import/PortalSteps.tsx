@@ -1,0 +1,22 @@
+import { Card, Stack, Text } from '@/components/design';
+import { PORTAL_URL } from '@/constants/endpoints';
+import { useLocalizer } from '@/hooks/use-localizer';
+
+import { LinkButton } from '../LinkButton';
+import { StepNumber } from '../StepNumber';
+
+export function PortalSteps({ route }: { route: 'file' | 'key' }) {
+  const { t } = useLocalizer();
+  const steps = [t('portal.signIn'), t(`portal.${route}.find`), t(`portal.${route}.finish`)];
+  return (
+    <Card>
+      {steps.map((step, index) => (
+        <Stack key={step} direction="row">
+          <StepNumber index={index} />
+          <Text variant="explanation">{step}</Text>
+        </Stack>
+      ))}
+      <LinkButton label={t('portal.open')} url={PORTAL_URL} />
+    </Card>
+  );
+}
