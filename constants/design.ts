@@ -35,7 +35,7 @@ export const TYPOGRAPHY = {
   explanation: { fontSize: 15, lineHeight: 21, fontFamily: FONT_FAMILY.regular, maxScale: 2 },
   caption: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILY.regular, maxScale: 2 },
   badge: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILY.semibold, maxScale: 2 },
-  micro: { fontSize: 11, lineHeight: 14, fontFamily: FONT_FAMILY.semibold, maxScale: 1.2 },
+  micro: { fontSize: 11, lineHeight: 14, fontFamily: FONT_FAMILY.semibold, maxScale: 1.1 },
 } as const;
 
 export type Tone = 'accent' | 'success' | 'warning' | 'danger' | 'muted';

@@ -16,7 +16,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import Equal from 'lucide-react-native/icons/equal';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -37,6 +36,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Store from 'lucide-react-native/icons/store';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -66,7 +66,7 @@ export const ICONS = {
   expensive: ArrowUp,
   externalLink: ExternalLink,
   file: FileText,
-  fixed: Equal,
+  fixed: Tag,
   help: CircleQuestionMark,
   info: Info,
   key: KeyRound,

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/design';
+import { useIsCompact } from '@/hooks/use-is-compact';
 
 import { Button } from './Button';
 import { Card } from './Card';
@@ -23,6 +24,7 @@ interface BannerProps {
 }
 
 export function Banner({ tone = 'accent', title, message, action }: BannerProps) {
+  const isCompact = useIsCompact();
   const isAnnounced = tone !== 'accent';
   return (
     <Card
@@ -32,7 +34,7 @@ export function Banner({ tone = 'accent', title, message, action }: BannerProps)
       style={action && styles.withAction}
     >
       <Stack direction="row" style={styles.content}>
-        <Icon name={BANNER_ICONS[tone]} size={20} tone={tone} />
+        {!isCompact && <Icon name={BANNER_ICONS[tone]} size={20} tone={tone} />}
         <Stack gap="xs" isFlexible>
           {title !== undefined && <Text variant="label">{title}</Text>}
           <Text variant="explanation">{message}</Text>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/design';
 import type { IconName } from '@/constants/icons';
@@ -11,7 +11,8 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const GAP_ALLOWANCE_PCT = 3;
+/** Just under 100, so that rounding never pushes a row's last tile onto the next row. */
+const ROW_WIDTH_PCT = 99.5;
 
 interface Choice<Value> {
   value: Value;
@@ -36,39 +37,40 @@ export function ChoiceTiles<Value extends string | number>({
   label,
   choices,
   selected,
-  maxColumnCount = 4,
+  maxColumnCount = 2,
   isOnCard,
   onSelect,
 }: ChoiceTilesProps<Value>) {
   const { tones, card, inset } = useTheme();
   const idleColor = isOnCard ? inset : card;
-  const minWidth = `${100 / maxColumnCount - GAP_ALLOWANCE_PCT}%` as const;
+  const minWidth = `${ROW_WIDTH_PCT / maxColumnCount}%` as const;
 
   return (
-    <Stack role="radiogroup" aria-label={label} direction="wrap" gap="sm">
+    <Stack role="radiogroup" aria-label={label} direction="wrap" gap="none" style={styles.grid}>
       {choices.map((choice) => {
         const isSelected = choice.value === selected;
         const colors = isSelected
           ? { backgroundColor: tones.accent.wash, borderColor: tones.accent.graphic }
           : { backgroundColor: idleColor, borderColor: idleColor };
         return (
-          <Touchable
-            key={choice.value}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={choice.spokenLabel}
-            style={[styles.tile, choice.icon && styles.iconTile, colors, { minWidth }]}
-            onPress={() => {
-              playHaptic('choose');
-              onSelect(choice.value);
-            }}
-          >
-            {choice.icon && <Icon name={choice.icon} tone={isSelected ? 'accent' : 'muted'} />}
-            <Text variant="label" tone={isSelected ? 'accent' : undefined} isCentered>
-              {choice.label}
-            </Text>
-            {choice.badge}
-          </Touchable>
+          <View key={choice.value} style={[styles.cell, { minWidth }]}>
+            <Touchable
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={choice.spokenLabel}
+              style={[styles.tile, choice.icon && styles.iconTile, colors]}
+              onPress={() => {
+                playHaptic('choose');
+                onSelect(choice.value);
+              }}
+            >
+              {choice.icon && <Icon name={choice.icon} tone={isSelected ? 'accent' : 'muted'} />}
+              <Text variant="label" tone={isSelected ? 'accent' : undefined} isCentered>
+                {choice.label}
+              </Text>
+              {choice.badge}
+            </Touchable>
+          </View>
         );
       })}
     </Stack>
@@ -76,15 +78,16 @@ export function ChoiceTiles<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
+  grid: { margin: -SPACING.xs },
+  cell: { flexGrow: 1, maxWidth: '100%', padding: SPACING.xs },
   tile: {
     flexDirection: 'row',
     flexGrow: 1,
-    maxWidth: '100%',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     padding: SPACING.sm,
     borderRadius: RADIUS.card,
     borderWidth: 2,
   },
-  iconTile: { flexDirection: 'column', gap: SPACING.xs },
+  iconTile: { flexDirection: 'column' },
 });

@@ -3,6 +3,7 @@ export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';
 export { ChoiceTiles } from './ChoiceTiles';
+export { Disclosure } from './Disclosure';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { FigureGrid } from './FigureGrid';

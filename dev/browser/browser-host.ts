@@ -20,7 +20,15 @@ function saveParameter(name: string, value: string): void {
   history.replaceState(null, '', url);
 }
 
+/** react-native-web ignores `thumbColor` while a switch is on. Phones draw the thumb white. */
+function applySwitchThumbStyle(): void {
+  const style = document.createElement('style');
+  style.textContent = 'div:has(+ input[role=switch]) { background-color: white !important }';
+  document.head.append(style);
+}
+
 export function createHost(clock: Clock): DevHost {
+  applySwitchThumbStyle();
   const notifier = createMemoryNotifier(clock);
   return {
     deviceServices: {

@@ -1,4 +1,4 @@
-import { ChoiceTiles } from '@/components/design';
+import { ChoiceTiles, Disclosure } from '@/components/design';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { CONTRACT_LENGTH_FILTERS, type OfferFilter } from '@/lib/core/catalogue';
 import { TARIFF_TYPES } from '@/lib/core/pricing/tariff';
@@ -20,9 +20,14 @@ export function MarketFilters({ filter, onChange }: MarketFiltersProps) {
     value,
     label: t(`market.length.${value}`),
   }));
+  const selectedChoices = [
+    typeChoices.find(({ value }) => value === filter.type),
+    lengthChoices.find(({ value }) => value === filter.contractLength),
+  ];
+  const summary = selectedChoices.map((choice) => choice?.label).join(' · ');
 
   return (
-    <>
+    <Disclosure icon="sliders" title={t('market.filter')} subtitle={summary}>
       <FieldFrame label={t('packageForm.type')}>
         <ChoiceTiles
           label={t('packageForm.type')}
@@ -39,6 +44,6 @@ export function MarketFilters({ filter, onChange }: MarketFiltersProps) {
           onSelect={(contractLength) => onChange({ ...filter, contractLength })}
         />
       </FieldFrame>
-    </>
+    </Disclosure>
   );
 }

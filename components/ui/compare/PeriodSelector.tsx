@@ -38,7 +38,7 @@ export function PeriodSelector({ dataRange, runTask }: { dataRange: TimeRange; r
       <ChoiceTiles
         label={t('compare.period')}
         choices={choices}
-        maxColumnCount={2}
+
         selected={period.kind === 'custom' ? 'custom' : period.months}
         onSelect={(choice) => runTask(() => requestAction(toAction(choice)))}
       />

@@ -9,8 +9,12 @@ import { SummaryCard } from '../cards/SummaryCard';
 export function VerdictCard({ report, usage }: { report: ComparisonReport; usage: PeriodUsage }) {
   const localizer = useLocalizer();
   const { t, formatDayRange, formatEur, formatKWh, formatPercent } = localizer;
-  const { best, outcome, savingEur } = report.seasonVerdict ?? report.verdict;
+  const { best, outcome, current } = report.seasonVerdict ?? report.verdict;
   const isSwitch = outcome === 'switch';
+  const caption =
+    isSwitch && current
+      ? t('verdict.insteadOf', { amount: formatEur(current.totalWithFeesEur) })
+      : t('verdict.costCaption');
   const notes = listVerdictNotes(localizer, report);
 
   return (
@@ -18,9 +22,9 @@ export function VerdictCard({ report, usage }: { report: ComparisonReport; usage
       <SummaryCard
         label={t(report.seasonVerdict ? 'verdict.estimateLabel' : 'verdict.label')}
         sentence={describeVerdict(localizer, report.seasonVerdict ?? report.verdict)}
-        figure={formatEur(isSwitch ? savingEur : best.totalWithFeesEur)}
+        figure={formatEur(best.totalWithFeesEur)}
         figureTone={isSwitch ? 'success' : undefined}
-        caption={`${t(isSwitch ? 'verdict.savingCaption' : 'verdict.costCaption')}\n${formatDayRange(usage.range)}`}
+        caption={`${caption}\n${formatDayRange(usage.range)}`}
         details={[
           { label: t('results.energy'), value: formatEur(best.totalEur) },
           { label: t('results.fees'), value: formatEur(best.feesEur) },

@@ -29,7 +29,7 @@ export function TariffFields() {
         <ChoiceTiles
           label={t('packageForm.type')}
           choices={choices}
-          maxColumnCount={2}
+
           selected={field.value}
           onSelect={field.onChange}
         />

@@ -1,6 +1,4 @@
-import { useState } from 'react';
-
-import { Button, Card, Icon, RowContent, SectionTitle } from '@/components/design';
+import { Button, Disclosure, SectionTitle } from '@/components/design';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -17,7 +15,6 @@ export function FileImportSection() {
   const { t } = useLocalizer();
   const { runTask, isPending, errorCode } = useTask();
   const isFirstImport = useAppSelector(selectImports).length === 0;
-  const [isHelpOpen, setIsHelpOpen] = useState(isFirstImport);
 
   async function chooseFile(): Promise<void> {
     const preview = await dispatch(previewFileImport());
@@ -34,14 +31,9 @@ export function FileImportSection() {
         onPress={() => runTask(chooseFile)}
       />
       <ErrorBanner errorCode={errorCode} />
-      <Card aria-expanded={isHelpOpen} onPress={() => setIsHelpOpen(!isHelpOpen)}>
-        <RowContent
-          icon="help"
-          title={t('import.fileHelp')}
-          trailing={<Icon name={isHelpOpen ? 'chevronUp' : 'chevronDown'} size={20} tone="muted" />}
-        />
-      </Card>
-      {isHelpOpen && <PortalSteps route="file" />}
+      <Disclosure icon="help" title={t('import.fileHelp')} isInitiallyOpen={isFirstImport}>
+        <PortalSteps route="file" />
+      </Disclosure>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { Card, Stack, Text } from '@/components/design';
 import { PORTAL_URL } from '@/constants/endpoints';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useLocalizer } from '@/hooks/use-localizer';
 
 import { LinkButton } from '../LinkButton';
@@ -7,11 +8,12 @@ import { StepNumber } from '../StepNumber';
 
 export function PortalSteps({ route }: { route: 'file' | 'key' }) {
   const { t } = useLocalizer();
+  const isCompact = useIsCompact();
   const steps = [t('portal.signIn'), t(`portal.${route}.find`), t(`portal.${route}.finish`)];
   return (
     <Card>
       {steps.map((step, index) => (
-        <Stack key={step} direction="row">
+        <Stack key={step} direction={isCompact ? 'column' : 'row'}>
           <StepNumber index={index} />
           <Text variant="explanation">{step}</Text>
         </Stack>

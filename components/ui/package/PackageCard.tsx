@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { GradientCard, Icon, Stack, Text } from '@/components/design';
 import { SPACING } from '@/constants/design';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useAppSelector } from '@/hooks/use-store';
 import { describeTariff, describeTerms, formatOfferName } from '@/lib/i18n/offer-descriptions';
@@ -10,6 +11,7 @@ import type { Offer } from '@/types/package';
 
 export function PackageCard({ offer }: { offer: Offer }) {
   const localizer = useLocalizer();
+  const isCompact = useIsCompact();
   const vatPct = useAppSelector(selectVatPct);
   const { tariff } = offer;
   return (
@@ -23,10 +25,13 @@ export function PackageCard({ offer }: { offer: Offer }) {
             {offer.supplier}
           </Text>
         </Stack>
-        <Icon name={tariff.type} size={28} tone="onFill" />
+        {!isCompact && <Icon name={tariff.type} size={28} tone="onFill" />}
       </Stack>
       <Stack gap="xs">
-        <Text variant={tariff.type === 'fixed' ? 'summaryFigure' : 'section'} tone="onFill">
+        <Text
+          variant={tariff.type === 'fixed' && !isCompact ? 'summaryFigure' : 'section'}
+          tone="onFill"
+        >
           {describeTariff(localizer, tariff, vatPct)}
         </Text>
         <Text variant="caption" tone="onFill">

@@ -52,6 +52,7 @@ export function CheapestWindowCard({ slots }: { slots: readonly PriceSlot[] }) {
       </Text>
       <ChoiceTiles
         isOnCard
+        maxColumnCount={4}
         label={t('cheapest.question')}
         choices={choices}
         selected={hourCount}

@@ -4,13 +4,14 @@ import { GradientCard, Icon, Stack, Text } from '@/components/design';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useAppSelector } from '@/hooks/use-store';
 import type { PriceSlot } from '@/lib/core/prices/day-prices';
+import { isKnown } from '@/lib/core/time/hourly-series';
 import { selectVatPct } from '@/lib/store/selectors/app-selectors';
 import { selectCurrentPackage } from '@/lib/store/selectors/package-selectors';
 
 import { LEVEL_MARKERS } from './price-levels';
 
 export function PriceHero({ slot }: { slot: PriceSlot }) {
-  const { t, formatCents, formatPercent, formatTimeRange } = useLocalizer();
+  const { t, formatNumber, formatPercent, formatTimeRange } = useLocalizer();
   const vatPct = useAppSelector(selectVatPct);
   const hasMargin = useAppSelector(selectCurrentPackage)?.tariff.type === 'spot';
 
@@ -19,10 +20,11 @@ export function PriceHero({ slot }: { slot: PriceSlot }) {
       <Text variant="label" tone="onFill" isCentered>
         {t('prices.now')} · {formatTimeRange(slot)}
       </Text>
-      <Stack gap="sm" isCentered>
+      <Stack accessible gap="xs" isCentered>
         <Text variant="heroFigure" tone="onFill" isCentered isFigure>
-          {formatCents(slot.cents)}
+          {isKnown(slot.cents) ? formatNumber(slot.cents, 2) : t('common.notAvailable')}
         </Text>
+        {isKnown(slot.cents) && <Text tone="onFill">{t('units.centsPerKWh')}</Text>}
         {slot.level !== 'normal' && (
           <Stack direction="row" gap="xs">
             <Icon name={LEVEL_MARKERS[slot.level].icon} size={18} tone="onFill" />

@@ -53,7 +53,7 @@ export function PriceOverview({
       </TitledCard>
       <ChoiceTiles
         label={t('prices.resolutionLabel')}
-        maxColumnCount={2}
+
         choices={choices}
         selected={resolution}
         onSelect={onChangeResolution}

@@ -6,6 +6,7 @@ const MIN_SAVING_EUR = 0.005;
 export interface Verdict {
   /** The cheapest result with monthly fees counted. The current package wins a tie. */
   best: BacktestResult;
+  current: BacktestResult | null;
   outcome: 'switch' | 'keep' | 'no-current' | 'single';
   /** What `best` saves against the current package, fees counted. */
   savingEur: number;
@@ -37,6 +38,7 @@ export function buildVerdict(
   };
   return {
     best,
+    current: current ?? null,
     outcome: getOutcome(),
     savingEur,
     energyWinner: best.totalEur - energyWinner.totalEur >= MIN_SAVING_EUR ? energyWinner : null,

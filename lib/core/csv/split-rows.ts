@@ -23,7 +23,9 @@ function findDelimiter(sample: string): string {
 function removeStrayQuotes(text: string, delimiter: string): string {
   if (!text.includes('"')) return text;
   const quotedCell = `"(?:[^"\\n]|""){0,200}"(?=[${delimiter}]|$)`;
-  return text.replace(new RegExp(`(${quotedCell})|"`, 'gm'), '$1');
+  // A spreadsheet that opened the file as one column quotes each whole line.
+  const unwrapped = text.replace(/^"([^"\n]*)"$/gm, '$1');
+  return unwrapped.replace(new RegExp(`(${quotedCell})|"`, 'gm'), '$1');
 }
 
 /** Returns one row for each line of `text`, so a row's index gives its line number. */

@@ -54,16 +54,27 @@ function collectSample(rows: readonly Row[]): Row[] {
   return sample;
 }
 
-/** The header is the last row of labels that names a measure, or else the last row of labels. */
-function findHeaderIndex(rowsAboveData: readonly Row[]): number {
-  const isLabelRow = (row: Row) =>
+function hasMeasureLabel(row: Row): boolean {
+  const isLabelRow =
     row.length > 1 && !hasDate(row) && !row.some(isNumericCell) && !EIC_PATTERN.test(row.join());
-  const namesMeasure = (row: Row) => LABEL_PATTERNS.some((pattern) => pattern.test(row.join()));
-  const hasOnlyWords = (row: Row) =>
-    !/\d/.test(row.join()) && row.filter((cell) => parseValue(cell) !== null).length > 1;
+  return isLabelRow && row.some((cell) => LABEL_PATTERNS.some((pattern) => pattern.test(cell)));
+}
 
-  const index = rowsAboveData.findLastIndex((row) => isLabelRow(row) && namesMeasure(row));
-  return index >= 0 ? index : rowsAboveData.findLastIndex(hasOnlyWords);
+function hasOnlyWords(row: Row): boolean {
+  return !/\d/.test(row.join()) && row.filter((cell) => parseValue(cell) !== null).length > 1;
+}
+
+/** Returns -1 for a table without a header. */
+function findHeaderIndex(rows: readonly Row[], firstCandidate: Row, middleCandidate: Row): number {
+  const findAbove = (row: Row, predicate: (row: Row) => boolean) =>
+    rows.slice(0, rows.indexOf(row)).findLastIndex(predicate);
+  const indexesByPreference = [
+    findAbove(firstCandidate, hasMeasureLabel),
+    // The first candidate may be a dated total above the header.
+    findAbove(middleCandidate, hasMeasureLabel),
+    findAbove(firstCandidate, hasOnlyWords),
+  ];
+  return indexesByPreference.find((index) => index >= 0) ?? -1;
 }
 
 function findEic(text: string): string | undefined {
@@ -104,7 +115,7 @@ export function findTable(rows: readonly Row[]): Table {
 
   const firstReadingRow =
     candidateRows.find((row) => findDateIndex(row) === findDateIndex(middleRow)) ?? middleRow;
-  const headerIndex = findHeaderIndex(rows.slice(0, rows.indexOf(firstReadingRow)));
+  const headerIndex = findHeaderIndex(rows, firstReadingRow, middleRow);
   const header = rows[headerIndex] ?? null;
   const firstDataIndex = header ? headerIndex + 1 : rows.findIndex(hasDate);
   const preamble = rows.slice(0, header ? headerIndex : firstDataIndex);

@@ -38,6 +38,11 @@ function hasIntervalEnds(sample: readonly Row[], columnIndex: number): boolean {
   return new Set(suffixes).size > 2;
 }
 
+/** A spreadsheet may write a plain date with the time 00:00. */
+function hasTimeAfterMidnight(cell: string): boolean {
+  return /[1-9]\d?:|:\d?[1-9]/.test(cell);
+}
+
 function readMinutes(row: Row, columns: TimeColumns): number {
   const text = getTimestampText(row, columns);
   const dateText = findDatePrefix(text) ?? '';
@@ -73,8 +78,8 @@ export function findTimeColumns(
       ? detectSlashOrder(dataRows.map((row) => row[dateIndex] ?? ''))
       : 'day-first';
     const hasOwnTime =
-      timeIndexes.length === 0 || sample.some((row) => row[dateIndex]?.includes(':'));
-    return (hasOwnTime ? [null, ...timeIndexes] : timeIndexes).map((timeIndex) => ({
+      timeIndexes.length === 0 || sample.some((row) => hasTimeAfterMidnight(row[dateIndex] ?? ''));
+    return (hasOwnTime ? [null] : timeIndexes).map((timeIndex) => ({
       dateIndex,
       timeIndex,
       slashOrder,

@@ -13,7 +13,7 @@ export const OTHER_MEASURE_PATTERN =
 
 /** An amount of energy whose direction is not stated. */
 export const QUANTITY_PATTERN =
-  /wh\b|kogus|energ|v.{2,4}rtus|amount|quantity|volume|value|вт|количеств|объ[её]м|энерг|значени/i;
+  /wh\b|kogus|energ|v.{2,4}rtus|amount|quantity|volume|^\s*value|вт|количеств|объ[её]м|энерг|значени/i;
 
 export const INTERVAL_END_LABEL_PATTERN = /^\s*(l.{1,2}pp|end\b|конец|окончание)/i;
 

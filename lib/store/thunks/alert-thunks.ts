@@ -16,21 +16,19 @@ import { selectCatalogueEntries, selectCurrentPackage } from '../selectors/packa
 import { setAlertState } from '../slices/notifications-slice';
 import { loadPriceHistory } from './price-history-thunks';
 
-const NOT_DELIVERABLE: AlertCheck = { outcome: 'skipped', reason: 'not-deliverable' };
-
-/** Returns `comparison` when the notification was posted, and a skipped check when it was not. */
+/** Returns whether the notification was posted. */
 async function deliverAlert(
   { getState, services }: ThunkContext,
   comparison: AlertComparison,
-): Promise<AlertCheck> {
+): Promise<boolean> {
   const { notifier, clock } = services;
-  if ((await notifier.permissionStatus()) !== 'granted') return NOT_DELIVERABLE;
+  if ((await notifier.permissionStatus()) !== 'granted') return false;
   const { title, body } = buildAlertMessage(selectLocalizer(getState()), comparison);
   try {
     await notifier.schedule(ALERT_NOTIFICATION_ID, clock.getTime(), title, body);
-    return comparison;
+    return true;
   } catch {
-    return NOT_DELIVERABLE;
+    return false;
   }
 }
 
@@ -48,25 +46,37 @@ async function evaluateAndRecord(context: ThunkContext, prices: HourlySeries): P
   const consumption =
     dataRange && (await repositories.readings.loadConsumption(getAlertWindow(dataRange.to)));
   const catalogueOffers = selectCatalogueEntries(state);
-  let check = evaluateAlert({
+  const check = evaluateAlert({
     current,
     consumption,
     prices,
     catalogueOffers,
     settings: state.settings,
   });
-  if (check.outcome === 'stale' && !previous?.firedAt) check = await deliverAlert(context, check);
 
-  const alertState: AlertState = {
-    packageId: current.id,
-    firedAt: previous?.firedAt ?? (check.outcome === 'stale' ? now : null),
-    lastEvaluatedAt: check.outcome === 'skipped' ? (previous?.lastEvaluatedAt ?? null) : now,
-    lastCheckedAt: now,
-    lastCheck: check,
-  };
-  // The store first: if the write fails, the 24-hour spacing still holds for this process.
-  dispatch(setAlertState(alertState));
-  await repositories.alerts.saveAlertState(alertState);
+  async function recordCheck(
+    packageId: string,
+    lastCheck: AlertCheck,
+    firedAt = previous?.firedAt ?? null,
+  ) {
+    const lastEvaluatedAt =
+      lastCheck.outcome === 'skipped' ? (previous?.lastEvaluatedAt ?? null) : now;
+    const alertState: AlertState = {
+      packageId,
+      firedAt,
+      lastEvaluatedAt,
+      lastCheckedAt: now,
+      lastCheck,
+    };
+    await repositories.alerts.saveAlertState(alertState);
+    dispatch(setAlertState(alertState));
+  }
+
+  // Recorded before notifying: a disk that cannot remember the alert would repeat it at each launch.
+  await recordCheck(current.id, check);
+  if (check.outcome !== 'stale' || previous?.firedAt) return;
+  if (await deliverAlert(context, check)) await recordCheck(current.id, check, now);
+  else await recordCheck(current.id, { outcome: 'skipped', reason: 'not-deliverable' });
 }
 
 /** The one alert check, for app open and the background task alike. Overlapping calls share a run. */
