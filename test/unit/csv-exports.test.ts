@@ -1,0 +1,117 @@
+import { readFileSync } from 'node:fs';
+
+import { parseConsumptionCsv, readConsumptionFile } from '@/lib/core/csv/read-consumption';
+import { summarizeSeries } from '@/lib/core/time/hourly-series';
+
+function readBytes(bytes) {
+  return readConsumptionFile({ sizeBytes: bytes.length, readBytes: async () => bytes });
+}
+
+function loadFixture(name) {
+  return readFileSync(`test/fixtures/exports/${name}.csv`);
+}
+
+test.each([
+  ['comma-quoted-decimals', 48, 49.798, '2026-06-14T21:00Z'],
+  ['elektrilevi-autumn-quarters', 48, 239.371, '2025-10-25T21:00Z'],
+  ['elektrilevi-solar', 48, 49.798, '2026-06-14T21:00Z'],
+  ['elering-autumn-25-hours', 73, 91.604, '2025-10-24T21:00Z'],
+  ['elering-autumn-newest-first', 73, 91.604, '2025-10-24T21:00Z'],
+  ['elering-resaved', 72, 81.355, '2026-05-22T21:00Z'],
+  ['elering-spring-23-hours', 71, 87.755, '2026-03-27T22:00Z'],
+  ['elering-unread-hours', 48, 55.745, '2025-09-29T21:00Z'],
+  ['enefit-spring-placeholder', 71, 87.755, '2026-03-27T22:00Z'],
+  ['start-end-no-header', 73, 91.604, '2025-10-24T21:00Z'],
+])('%s has %i hours and %f kWh', async (name, hourCount, kWh, start) => {
+  const { series, skippedRows } = await readBytes(loadFixture(name));
+  expect(summarizeSeries(series)).toEqual({
+    knownHourCount: hourCount,
+    sum: expect.closeTo(kWh, 6),
+    coveragePct: 100,
+  });
+  expect(series.from).toBe(Date.parse(start));
+  expect(skippedRows).toEqual([]);
+});
+
+test('only the EIC code is taken from above the table', async () => {
+  const parsed = await readBytes(loadFixture('enefit-spring-placeholder'));
+  expect(parsed.meterEic).toBe('38ZEE-00000000-0');
+  expect(JSON.stringify(parsed)).not.toContain('klient');
+});
+
+test('a re-save in a Windows code page reads the same', async () => {
+  const original = loadFixture('elering-spring-23-hours');
+  const resaved = Buffer.from(original.toString().slice(1), 'latin1');
+  expect(await readBytes(resaved)).toEqual(await readBytes(original));
+});
+
+describe('refusals', () => {
+  test.each([
+    ['elering-daily', 'too-coarse'],
+    ['elering-production', 'not-consumption'],
+    ['header-only', 'no-readings'],
+  ])('%s is refused as %s', async (name, code) => {
+    await expect(readBytes(loadFixture(name))).rejects.toMatchObject({ code });
+  });
+
+  test.each([
+    ['an empty file', '', 'no-readings'],
+    ['a workbook', 'PK\x03\x04\x14\0', 'not-csv'],
+    ['a PDF', '%PDF-1.7', 'not-csv'],
+    ['a web page', '<!doctype html><p>Sign in</p>', 'not-csv'],
+    ['monthly totals', 'Periood;Tarbimine\n01.2026;300\n02.2026;280', 'too-coarse'],
+    ['days with a midnight time', 'Aeg;kWh\n01.01.2026 00:00;9\n02.01.2026 00:00;8', 'too-coarse'],
+    ['prices', 'Aeg;Hind (senti/kWh)\n01.01.2026 00:00;9', 'not-consumption'],
+    [
+      "the dashboard's price export",
+      'Ajatempel (UTC);Kuupäev;NPS Eesti\n1767218400;01.01.2026 00:00;9',
+      'not-consumption',
+    ],
+    [
+      'production in English',
+      'Period;Produced energy (to grid) / kWh\n01.01.2026 00:00;9',
+      'not-consumption',
+    ],
+    [
+      'production in Russian',
+      'Период;Произведённая энергия / кВтч\n01.01.2026 00:00;9',
+      'not-consumption',
+    ],
+    [
+      'production named above the header',
+      'Andmete tüüp:;Tootmine\nAlgus;Kogus (kWh)\n01.01.2026 00:00;9',
+      'not-consumption',
+    ],
+    [
+      'two consumption columns',
+      'Aeg;Tarbimine 1;Tarbimine 2\n01.01.2026 00:00;9;8',
+      'ambiguous-columns',
+    ],
+    ['two unlabelled number columns', '01.01.2026 00:00;9;8', 'ambiguous-columns'],
+    ['end times only', 'Lõpp;Kogus (kWh)\n01.01.2026 01:00;9', 'ambiguous-columns'],
+    [
+      'two meters',
+      'EIC;Aeg;kWh\n38ZEE-00000001-A;01.01.2026 00:00;9\n38ZEE-00000002-B;01.01.2026 01:00;9',
+      'ambiguous-columns',
+    ],
+    [
+      'one day written 01/02/2026',
+      'Time;kWh\n01/02/2026 00:00;9\n01/02/2026 01:00;8',
+      'ambiguous-dates',
+    ],
+    [
+      'five-minute rows',
+      'Aeg;kWh\n01.01.2026 00:00;1\n01.01.2026 00:05;1\n01.01.2026 00:10;1',
+      'no-readings',
+    ],
+    ['over a million lines', '\n'.repeat(1_000_001), 'too-large'],
+  ])('%s is refused', (_name, text, code) => {
+    expect(() => parseConsumptionCsv(text)).toThrow(expect.objectContaining({ code }));
+  });
+
+  test('a file over 20 MB is refused without being read', async () => {
+    const file = { sizeBytes: 20 * 1024 * 1024 + 1, readBytes: jest.fn() };
+    await expect(readConsumptionFile(file)).rejects.toMatchObject({ code: 'too-large' });
+    expect(file.readBytes).not.toHaveBeenCalled();
+  });
+});
