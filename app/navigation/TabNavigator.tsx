@@ -31,7 +31,12 @@ export function TabNavigator() {
     tabBarAccessibilityLabel: t(`tabs.${tab}`),
     tabBarIcon: ({ focused }) => <Icon name={tab} tone={focused ? 'accent' : 'muted'} />,
     tabBarLabel: ({ focused }) => (
-      <Text variant="micro" tone={focused ? 'accent' : 'muted'} numberOfLines={1}>
+      <Text
+        variant="micro"
+        tone={focused ? 'accent' : 'muted'}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {t(`tabs.${tab}`)}
       </Text>
     ),
@@ -64,4 +69,8 @@ export function TabNavigator() {
   );
 }
 
-const styles = StyleSheet.create({ overlay: { position: 'absolute' } });
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute' },
+  // Takes back the tab's own padding, which a long label needs on a narrow phone.
+  label: { maxWidth: '115%', flexShrink: 0 },
+});

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, Switch } from 'react-native';
 
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useTheme } from '@/hooks/use-theme';
 import { playHaptic } from '@/lib/haptics';
 
@@ -13,6 +14,7 @@ interface SwitchRowProps extends Omit<RowContentProps, 'trailing'> {
 }
 
 export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
+  const isCompact = useIsCompact();
   const { tones, onFill } = useTheme();
 
   function toggleValue(): void {
@@ -21,8 +23,8 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
   }
 
   return (
-    <Card style={styles.card}>
-      <Stack isFlexible>
+    <Card style={isCompact ? styles.stacked : styles.inline}>
+      <Stack isFlexible={!isCompact} style={styles.content}>
         <RowContent {...content} />
       </Stack>
       {/* Extends the switch's touch target over the card. Screen readers use the switch itself. */}
@@ -44,4 +46,8 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { alignItems: 'flex-start' },
+  content: { alignSelf: 'stretch', justifyContent: 'center' },
+});

@@ -10,6 +10,7 @@ interface DiscHeadingProps {
   tone?: Tone;
   title: string;
   message: string;
+  /** For use under a screen's own header. */
   isSmall?: boolean;
 }
 
@@ -18,7 +19,7 @@ export function DiscHeading({ icon, tone, title, message, isSmall = false }: Dis
   return (
     <Stack isCentered style={styles.heading}>
       <IconDisc icon={icon} tone={tone} size={isSmall || isCompact ? 96 : 160} />
-      <Text role="heading" variant="pageTitle" isCentered>
+      <Text role="heading" aria-level={isSmall ? 2 : 1} variant="pageTitle" isCentered>
         {title}
       </Text>
       <Text tone="muted" isCentered>

@@ -10,7 +10,8 @@ export function formatOfferName({ t }: Localizer, offer: Offer): string {
 
 /** Supplier and name, without repeating a supplier that the name starts with. */
 export function formatOfferTitle(localizer: Localizer, offer: Offer): string {
-  const name = formatOfferName(localizer, offer);
+  const { name } = offer;
+  if (name === '') return offer.supplier;
   return name.startsWith(offer.supplier)
     ? name
     : localizer.t('tariff.title', { supplier: offer.supplier, name });

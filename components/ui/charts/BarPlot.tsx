@@ -34,7 +34,7 @@ export function BarPlot({ columns, scale, width }: BarPlotProps) {
   );
 
   return (
-    <View style={styles.plot}>
+    <View aria-hidden style={styles.plot}>
       <BarChart
         data={data}
         width={width}

@@ -29,7 +29,7 @@ export function StackScreen({ title, isModal, action, ...frame }: StackScreenPro
       ) : (
         <IconButton icon="back" label={t('common.back')} onPress={goBack} />
       )}
-      <Text role="heading" variant="headerTitle" isCentered style={styles.title}>
+      <Text role="heading" aria-level={1} variant="headerTitle" isCentered style={styles.title}>
         {title}
       </Text>
       <View style={styles.action}>{action}</View>

@@ -17,7 +17,7 @@ interface TabScreenProps {
 export function TabScreen({ title, action, ...frame }: TabScreenProps) {
   const header = (
     <Stack direction="row" style={styles.header}>
-      <Text role="heading" variant="pageTitle">
+      <Text role="heading" aria-level={1} variant="pageTitle">
         {title}
       </Text>
       {action}
