@@ -11,6 +11,6 @@ export default {
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
   android: { package: APPLICATION_ID },
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/icon.png') },
   experiments: { reactCompiler: true },
 } satisfies ExpoConfig;

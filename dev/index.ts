@@ -20,6 +20,7 @@ async function startEnvironment(): Promise<DevEnvironment> {
   // If this fails, the app starts all the same and shows the cause.
   if ('demo' in parameters)
     await Promise.allSettled([environment.store.dispatch(loadSampleHousehold())]);
+  if ('benchmark' in parameters) (await import('./bench/page-api')).installPageApi(environment);
   return environment;
 }
 
