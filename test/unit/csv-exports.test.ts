@@ -88,6 +88,11 @@ describe('refusals', () => {
       'ambiguous-columns',
     ],
     ['two unlabelled number columns', '01.01.2026 00:00;9;8', 'ambiguous-columns'],
+    [
+      'two columns of unquoted decimal commas',
+      'Aeg,kWh,Hind\n01.01.2026 00:00,2,3,4',
+      'ambiguous-columns',
+    ],
     ['end times only', 'Lõpp;Kogus (kWh)\n01.01.2026 01:00;9', 'ambiguous-columns'],
     [
       'two meters',

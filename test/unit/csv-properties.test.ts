@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { parseConsumptionCsv, readConsumptionFile } from '@/lib/core/csv/read-consumption';

@@ -92,6 +92,14 @@ describe('quarters', () => {
 
 test.each([
   [
+    'unquoted decimal commas before a text column',
+    'Aeg,kWh,Liik\n15.06.2026 00:00,0,5,Tegelik\n15.06.2026 01:00,2,Tegelik\n15.06.2026 02:00,1,25,Tegelik',
+  ],
+  [
+    'an extra unlabelled number column',
+    'Aeg;kWh\n15.06.2026 00:00;0,5;7\n15.06.2026 01:00;2;7\n15.06.2026 02:00;1,25;7',
+  ],
+  [
     'unquoted decimal commas',
     'Aeg,kWh\n15.06.2026 00:00,0,5\n15.06.2026 01:00,2\n15.06.2026 02:00,1,25',
   ],

@@ -2,12 +2,12 @@ import type { ParsedConsumption } from '@/types/consumption';
 import type { HourlySeries, Instant } from '@/types/time';
 
 import { AppError } from '../errors';
-import { createSeries, trimSeries } from '../time/hourly-series';
-import { HOUR_MS, MINUTES_PER_HOUR } from '../time/range';
 import { collectReadings, type Reading, type TableReadings } from './readings';
 import { splitRows } from './split-rows';
 import { findTable, type Table } from './table';
 import { getTimestampText } from './time-columns';
+import { createSeries, trimSeries } from '../time/hourly-series';
+import { HOUR_MS, MINUTES_PER_HOUR } from '../time/range';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 const QUARTERS_PER_HOUR = 4;

@@ -2,12 +2,12 @@ import type { SkippedRow, SkipReason } from '@/types/consumption';
 import type { Instant } from '@/types/time';
 
 import { MAX_READING_KWH } from '../limits';
-import { MINUTE_MS, MINUTES_PER_HOUR, MINUTES_PER_QUARTER } from '../time/range';
 import { INVALID_TIME, NONEXISTENT_TIME, readRowTimes } from './row-times';
+import { createValueReader } from './row-values';
 import type { Row } from './split-rows';
 import type { Table } from './table';
-import { parseValue } from './value-text';
 import { TOTAL_PATTERN } from './vocabulary';
+import { MINUTE_MS, MINUTES_PER_HOUR, MINUTES_PER_QUARTER } from '../time/range';
 
 /** Times are in minutes since the epoch. */
 export interface Reading {
@@ -34,32 +34,6 @@ function isLayoutRow(row: Row, table: Table, isBelowData: boolean): boolean {
     isUnlabelledTotal ||
     text === table.header?.join('')
   );
-}
-
-function createValueReader({ header, valueIndex, unitFactor }: Table): (row: Row) => number | null {
-  // Readings have about three decimals, so most cells repeat an earlier one.
-  const valuesByText = new Map<string, number | null>();
-  const labelCount = header ? header.findLastIndex((label) => label.trim() !== '') + 1 : Infinity;
-
-  return (row) => {
-    let text = row[valueIndex] ?? '';
-    if (
-      row.length > labelCount &&
-      row[labelCount] &&
-      /^\d+$/.test(row[labelCount]) &&
-      /^\s*-?\d+$/.test(text)
-    ) {
-      // An unquoted decimal comma split a number. Only the last column can be rejoined safely.
-      if (valueIndex !== labelCount - 1 || row[labelCount + 1]) return NaN;
-      text = `${text},${row[labelCount]}`;
-    }
-    let value = valuesByText.get(text);
-    if (value === undefined) {
-      value = parseValue(text);
-      valuesByText.set(text, value);
-    }
-    return value === null ? null : value * unitFactor;
-  };
 }
 
 function findSkipReason(startMinutes: number, kWh: number, nowMinutes: number): SkipReason | null {

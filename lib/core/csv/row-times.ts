@@ -1,9 +1,9 @@
-import { MINUTE_MS, MINUTES_PER_DAY } from '../time/range';
-import { findInstants, getUniformOffsetMs } from '../time/tallinn-zone';
 import { findDatePrefix, parseDate, type SlashOrder } from './date-text';
 import type { Table } from './table';
 import { getTimestampText } from './time-columns';
 import { parseTimeOfDay, type TimeOfDay } from './time-text';
+import { MINUTE_MS, MINUTES_PER_DAY } from '../time/range';
+import { findInstants, getUniformOffsetMs } from '../time/tallinn-zone';
 
 /** Sentinels in the result of `readRowTimes`. Valid times are positive. */
 export const INVALID_TIME = 0;

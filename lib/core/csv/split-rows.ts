@@ -1,8 +1,13 @@
-import Papa from 'papaparse';
+import { parse as parseCsv } from 'papaparse';
 
 import { AppError } from '../errors';
 
 export type Row = readonly string[];
+
+export interface SplitText {
+  rows: Row[];
+  delimiter: string;
+}
 
 /** In order of precedence: a comma may be a decimal mark, so it is a delimiter only by default. */
 const EXPLICIT_DELIMITERS = [';', '\t', '|'];
@@ -29,13 +34,13 @@ function removeStrayQuotes(text: string, delimiter: string): string {
 }
 
 /** Returns one row for each line of `text`, so a row's index gives its line number. */
-export function splitRows(text: string): Row[] {
+export function splitRows(text: string): SplitText {
   if (NON_CSV_PATTERN.test(text.slice(0, SAMPLE_LENGTH))) {
     throw new AppError('not-csv', 'text starts with binary data or markup');
   }
   const normalized = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
   const delimiter = findDelimiter(normalized.slice(0, SAMPLE_LENGTH));
-  const { data: rows } = Papa.parse<string[]>(removeStrayQuotes(normalized, delimiter), {
+  const { data: rows } = parseCsv<string[]>(removeStrayQuotes(normalized, delimiter), {
     delimiter,
     newline: '\n',
     preview: MAX_LINE_COUNT + 1,
@@ -43,5 +48,5 @@ export function splitRows(text: string): Row[] {
   if (rows.length > MAX_LINE_COUNT) {
     throw new AppError('too-large', `text has more than ${MAX_LINE_COUNT} lines`);
   }
-  return rows;
+  return { rows, delimiter };
 }

@@ -1,6 +1,6 @@
 import { AppError } from '../errors';
 import { findDatePrefix } from './date-text';
-import type { Row } from './split-rows';
+import type { Row, SplitText } from './split-rows';
 import { findTimeColumns, type TimeColumns } from './time-columns';
 import { findValueIndex } from './value-column';
 import { isNumericCell, parseValue } from './value-text';
@@ -15,6 +15,7 @@ import {
 } from './vocabulary';
 
 export interface Table {
+  delimiter: string;
   header: Row | null;
   dataRows: readonly Row[];
   firstLineNumber: number;
@@ -107,7 +108,7 @@ function createMissingTableError(rows: readonly Row[]): AppError {
 }
 
 /** Locates the table and its columns by content, whichever portal or spreadsheet wrote `rows`. */
-export function findTable(rows: readonly Row[]): Table {
+export function findTable({ rows, delimiter }: SplitText): Table {
   const candidateRows = collectSample(rows);
   // A line above the header may have a date and a number too; the middle candidate is table data.
   const middleRow = candidateRows[Math.floor(candidateRows.length / 2)];
@@ -131,6 +132,7 @@ export function findTable(rows: readonly Row[]): Table {
   }
   const valueIndex = findValueIndex({ preamble, header, sample });
   return {
+    delimiter,
     header,
     dataRows,
     firstLineNumber: firstDataIndex + 1,

@@ -1,8 +1,8 @@
 import { findMinBy } from '../numbers';
-import { MINUTES_PER_DAY } from '../time/range';
 import { detectSlashOrder, findDatePrefix, parseDate, type SlashOrder } from './date-text';
 import type { Row } from './split-rows';
 import { parseTimeOfDay, startsWithTime } from './time-text';
+import { MINUTES_PER_DAY } from '../time/range';
 
 /** Where a table keeps the start of each interval, and how it is written. */
 export interface TimeColumns {
