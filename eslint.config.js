@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const APP_SOURCE = ['index.ts', '{app,components,constants,hooks,lib,types}/**/*.{ts,tsx}'];
@@ -39,6 +39,15 @@ const MISSING_IN_HERMES = [
   })),
 ].map((entry) => ({ ...entry, message: 'It is not available on Hermes.' }));
 
+const RESTRICTED_IMPORTS = [
+  ...['lucide-react-native', 'date-fns', 'date-fns-tz'].map((name) => ({
+    name,
+    message: 'Import a subpath: the index bundles the whole package.',
+  })),
+  { name: 'zod', message: 'Import zod/v3: the index bundles every locale and slows the launch.' },
+  { name: 'expo/fetch', message: 'Use the HTTP client.' },
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'lib/db/migrations/'] },
   expoConfig,
@@ -71,13 +80,7 @@ module.exports = defineConfig([
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__', 'fetch', 'XMLHttpRequest', 'WebSocket'],
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
-      'no-restricted-imports': [
-        'error',
-        'lucide-react-native',
-        'date-fns',
-        'date-fns-tz',
-        'expo/fetch',
-      ],
+      'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS }],
     },
   },
   { files: ['lib/services/remote/http-client.ts'], rules: { 'no-restricted-globals': 'off' } },
@@ -87,6 +90,7 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
+          paths: RESTRICTED_IMPORTS,
           patterns: [
             { regex: '^@?(react|expo|drizzle|redux)', message: 'The core is pure TypeScript.' },
           ],

@@ -8,6 +8,7 @@ const { createPriceProxy } = requireTypeScript('./price-proxy.ts', __filename);
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
+config.transformer.getTransformOptions = require('../metro.config').transformer.getTransformOptions;
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 config.server.enhanceMiddleware = (middleware) => createPriceProxy(ENDPOINTS.pricesUrl, middleware);

@@ -30,7 +30,7 @@ export interface ImportPreview extends TimeRange {
   conflictingMeterEics: string[];
 }
 
-export function findConflictingMeters(
+function findConflictingMeters(
   meterEic: string | null,
   imports: readonly ImportRecord[],
 ): string[] {

@@ -1,3 +1,4 @@
+const PLAIN_DECIMAL_PATTERN = /^\d{1,9}([.,]\d+)?$/;
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const MAX_DECIMAL_LENGTH = 40;
 /** Digit groups are recognised only next to a different decimal mark: `1,234` is 1.234. */
@@ -5,6 +6,8 @@ const GROUPED_PATTERN = /^[+-]?\d{1,3}((\.\d{3})+,|(,\d{3})+\.)\d+$/;
 
 /** Parses a number written with a decimal comma or point. Returns `NaN` for any other text. */
 export function parseDecimal(text: string): number {
+  // Nearly every cell of a file takes this path, which is several times cheaper than the rest.
+  if (PLAIN_DECIMAL_PATTERN.test(text)) return Number(text.replace(',', '.'));
   const compact = text
     .trim()
     .replace('−', '-')

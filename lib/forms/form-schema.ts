@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { NumberLimits } from '@/lib/core/limits';
 import { parseDecimal } from '@/lib/core/numbers';
@@ -27,7 +27,8 @@ export function createFormSchema<Values, Output>(
     const getText = (name: keyof Values) => String(values[name]).trim();
     const reader: FormReader<Values> = {
       values,
-      rejectField: (name, message) => context.addIssue({ code: 'custom', path: [name], message }),
+      rejectField: (name, message) =>
+        context.addIssue({ code: 'custom', path: [String(name)], message }),
       readText(name, maxLength) {
         if (getText(name).length > maxLength)
           reader.rejectField(name, t('validation.tooLong', { max: maxLength }));

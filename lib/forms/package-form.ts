@@ -27,7 +27,7 @@ export type PackageFields = Pick<
 >;
 
 /** The saved package or catalogue entry that filled the form. */
-export type PackageOrigin = Omit<Offer, 'id'> & Pick<Package, 'catalogueId'>;
+type PackageOrigin = Omit<Offer, 'id'> & Pick<Package, 'catalogueId'>;
 
 export const TARIFF_FIELDS = {
   fixed: ['fixedCents'],

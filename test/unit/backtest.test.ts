@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { toHourlyPrices } from '@/lib/core/prices/hourly-prices';
 import { backtestOffer, findMostExpensiveMonth, rankOffers } from '@/lib/core/pricing/backtest';

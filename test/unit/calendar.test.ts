@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listPublicHolidays } from '@/lib/core/time/holidays';
 import { countHours, HOUR_MS } from '@/lib/core/time/range';
@@ -32,7 +32,7 @@ test('wall time agrees with the time zone database', () => {
 
 test('every hour of a year gets its clock hour, across both clock changes', () => {
   const range = getDayRange('2026-01-01', '2026-12-31');
-  const actual = [...listWallHours(range)].map((wallHour) => wallHour % 24);
+  const actual = listWallHours(range).map((wallHour) => wallHour % 24);
   expect(actual).toEqual(
     actual.map((_, index) => Number(getTallinnParts(range.from + index * HOUR_MS).hour)),
   );

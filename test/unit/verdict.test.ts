@@ -127,6 +127,13 @@ describe('the season', () => {
     });
   });
 
+  test('marks no result as the best when it changes the winner', () => {
+    expect(buildJuneReport({ analysis, alternatives: [SPOT] }).results).toMatchObject([
+      { isBest: false },
+      { isBest: false },
+    ]);
+  });
+
   test('gives no second verdict when the winner stays', () => {
     expect(
       buildJuneReport({ analysis: analyzeJune(50, () => 60), alternatives: [SPOT] }).seasonVerdict,

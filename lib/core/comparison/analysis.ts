@@ -1,10 +1,10 @@
 import type { HourlySeries, TimeRange } from '@/types/time';
 
+import { getSeasonFactor, getSeasonYear } from './season';
 import type { DaySchedule } from '../pricing/day-schedule';
 import { summarizeUsage, type PeriodUsage } from '../pricing/usage';
 import { findHourRuns, isKnown, sliceSeries } from '../time/hourly-series';
 import { countHours } from '../time/range';
-import { getSeasonFactor, getSeasonYear } from './season';
 
 const REPORTED_GAP_COUNT = 3;
 

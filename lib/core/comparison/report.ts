@@ -1,20 +1,20 @@
 import type { Offer, Package } from '@/types/package';
 
+import type { PeriodAnalysis } from './analysis';
+import { scaleSpotPrices } from './season';
+import { buildVerdict, getPaybackMonths, type Verdict } from './verdict';
 import {
   findCheapestSpot,
   findCheapestWithFees,
   rankOffers,
   type BacktestResult,
 } from '../pricing/backtest';
-import type { PeriodAnalysis } from './analysis';
-import { scaleSpotPrices } from './season';
-import { buildVerdict, getPaybackMonths, type Verdict } from './verdict';
 
 export interface RankedResult extends BacktestResult {
   /** 1 for the lowest energy cost. */
   rank: number;
   isCurrent: boolean;
-  /** The best of several results once fees are counted. */
+  /** The best of several results once fees are counted, unless the season disputes it. */
   isBest: boolean;
   /** Energy cost minus the current package's. Null for the current package or without one. */
   differenceEur: number | null;
@@ -57,7 +57,9 @@ export function buildReport(input: ReportInput): ComparisonReport | null {
   if (!verdict) return null;
   const seasonResults =
     seasonFactor === null ? [] : rankOffers(offers, scaleSpotPrices(usage, seasonFactor), vatPct);
-  const seasonVerdict = buildVerdict(seasonResults, currentId);
+  const yearLevelVerdict = buildVerdict(seasonResults, currentId);
+  const seasonVerdict =
+    yearLevelVerdict?.best.offer === verdict.best.offer ? null : yearLevelVerdict;
   const cheapestSpot =
     findCheapestSpot(offers, usage, vatPct) ?? findCheapestSpot(catalogueOffers, usage, vatPct);
 
@@ -81,12 +83,12 @@ export function buildReport(input: ReportInput): ComparisonReport | null {
       ...compareWithCurrent(result),
       rank: index + 1,
       isCurrent: result === currentResult,
-      isBest: result === verdict.best && results.length > 1,
+      isBest: result === verdict.best && results.length > 1 && !seasonVerdict,
       costFraction: result.totalEur > 0 ? result.totalEur / maxTotalEur : 0,
       atYearPricesEur: seasonResults.find(({ offer }) => offer === result.offer)?.totalEur ?? null,
     })),
     verdict,
-    seasonVerdict: seasonVerdict?.best.offer === verdict.best.offer ? null : seasonVerdict,
+    seasonVerdict,
     breakEvenCents: cheapestSpot?.effectiveCents ?? null,
   };
 }

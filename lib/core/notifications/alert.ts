@@ -56,8 +56,7 @@ export function shouldRearmAlert(previous: Package, next: PackageDraft): boolean
 
 function projectConsumption(consumption: HourlySeries, { from, to }: TimeRange): HourlySeries {
   const profile = buildLoadProfile(consumption, HOURS_PER_WEEK);
-  const values = Array.from(
-    listWallHours({ from, to }),
+  const values = listWallHours({ from, to }).map(
     (wallHour) => profile[wallHour % HOURS_PER_WEEK] ?? NaN,
   );
   return { from, to, values };

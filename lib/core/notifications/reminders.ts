@@ -10,7 +10,7 @@ const REMINDER_HOUR = 9;
 /** Elering requires a new supplier's contract to be signed this long before it starts. */
 const SIGNING_NOTICE_DAYS = 14;
 
-export interface ContractStatus {
+interface ContractStatus {
   phase: 'can-switch' | 'signing-closed' | 'ended';
   daysLeft: number;
   lastSigningDay: CalendarDay;

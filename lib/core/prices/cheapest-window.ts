@@ -1,9 +1,9 @@
 import type { Instant, TimeRange } from '@/types/time';
 
 import { averageBy, findMinBy } from '../numbers';
+import type { PriceSlot } from './day-prices';
 import { isKnown } from '../time/hourly-series';
 import { containsInstant, HOUR_MS } from '../time/range';
-import type { PriceSlot } from './day-prices';
 
 export const WINDOW_HOUR_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8];
 /** A saving that rounds to 0.00 c/kWh is no reason to wait. */

@@ -3,11 +3,11 @@ import type { SpotPrice } from '@/types/prices';
 import type { CalendarDay, TimeRange } from '@/types/time';
 
 import { averageBy } from '../numbers';
+import { toHourlyPrices } from './hourly-prices';
 import { CENTS_PER_EUR, getEnergyCostEur, KWH_PER_MWH } from '../pricing/tariff';
 import { isKnown } from '../time/hourly-series';
 import { floorInstant, HOUR_MS, QUARTER_MS, splitRange } from '../time/range';
 import { getDayRange } from '../time/tallinn-calendar';
-import { toHourlyPrices } from './hourly-prices';
 
 export const PRICE_RESOLUTIONS = ['hour', 'quarter'] as const;
 export type PriceResolution = (typeof PRICE_RESOLUTIONS)[number];
@@ -28,7 +28,7 @@ export interface DayPrices {
   maxCents: number;
 }
 
-export interface PriceDisplay {
+interface PriceDisplay {
   /** Only a spot tariff's margin is added. */
   tariff: Tariff | null;
   vatPct: number;

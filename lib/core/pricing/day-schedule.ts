@@ -1,16 +1,16 @@
 import type { TimeRange } from '@/types/time';
 
 import type { Settings } from '../settings';
-import { getHourIndex } from '../time/hourly-series';
-import { intersectRanges } from '../time/range';
 import { listPublicHolidays } from '../time/holidays';
+import { getHourIndex } from '../time/hourly-series';
+import { countHours, intersectRanges } from '../time/range';
 import {
   getCalendarYear,
   getDayRange,
   getHourOfWeek,
   HOURS_PER_DAY,
   HOURS_PER_WEEK,
-  listWallHours,
+  listClockRuns,
 } from '../time/tallinn-calendar';
 
 const DAY_SCHEDULE_FIELDS = ['dayStart', 'dayEnd', 'dayWeekdaysOnly', 'holidaysAreNight'] as const;
@@ -40,15 +40,15 @@ function clearHolidays(mask: Uint8Array, range: TimeRange): void {
 
 /** Returns 1 for each hour of `range` that is billed at the day rate, and 0 for the others. */
 export function buildDayRateMask(range: TimeRange, schedule: DaySchedule): Uint8Array {
-  // The schedule repeats weekly, so it is evaluated for one week and then looked up.
-  const weekMask = Uint8Array.from({ length: HOURS_PER_WEEK }, (_, wallHour) =>
-    Number(isDayRateHour(wallHour, schedule)),
-  );
-  const wallHours = listWallHours(range);
-  const hourCount = wallHours.length;
-  const mask = new Uint8Array(hourCount);
-  for (let index = 0; index < hourCount; index++) {
-    mask[index] = weekMask[(wallHours[index] ?? 0) % HOURS_PER_WEEK] ?? 0;
+  const mask = new Uint8Array(countHours(range));
+  for (const { startIndex, endIndex, firstWallHour } of listClockRuns(range)) {
+    // Between clock changes the schedule repeats weekly, so one week is evaluated and copied.
+    const week = new Uint8Array(HOURS_PER_WEEK).map((_, offset) =>
+      Number(isDayRateHour(firstWallHour + offset, schedule)),
+    );
+    for (let index = startIndex; index < endIndex; index += HOURS_PER_WEEK) {
+      mask.set(week.subarray(0, endIndex - index), index);
+    }
   }
   if (schedule.holidaysAreNight) clearHolidays(mask, range);
   return mask;

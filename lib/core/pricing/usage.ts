@@ -1,11 +1,11 @@
 import type { CalendarMonth, HourlySeries, TimeRange } from '@/types/time';
 
 import { sumBy } from '../numbers';
+import { buildDayRateMask, type DaySchedule } from './day-schedule';
+import { KWH_PER_MWH, type Usage } from './tariff';
 import { createSeries, getCoveragePct, getHourIndex } from '../time/hourly-series';
 import { countHours, intersectRanges } from '../time/range';
 import { listMonths, type MonthRange } from '../time/tallinn-calendar';
-import { buildDayRateMask, type DaySchedule } from './day-schedule';
-import { KWH_PER_MWH, type Usage } from './tariff';
 
 /** Sums over the priced hours: those that have both a reading and a spot price. */
 interface PricedUsage extends Usage {

@@ -5,7 +5,7 @@ import { countHours, HOUR_MS, intersectRanges } from './range';
 /** Below this share of known hours, a figure is flagged or withheld. */
 export const MIN_COVERAGE_PCT = 95;
 
-export interface SeriesSummary {
+interface SeriesSummary {
   knownHourCount: number;
   sum: number;
   coveragePct: number;

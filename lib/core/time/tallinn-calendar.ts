@@ -13,6 +13,14 @@ export interface MonthRange extends TimeRange {
   month: CalendarMonth;
 }
 
+/** Consecutive hours of a range, by index, in which the wall clock advances evenly. */
+interface ClockRun {
+  startIndex: number;
+  endIndex: number;
+  /** The wall time at `startIndex`, in whole hours since the epoch. */
+  firstWallHour: number;
+}
+
 export function getCalendarDay(instant: Instant): CalendarDay {
   return fromEpochDay(Math.floor(toWallTime(instant) / DAY_MS));
 }
@@ -63,18 +71,28 @@ export function listMonths(range: TimeRange): MonthRange[] {
   return months;
 }
 
-/** Returns the wall time of each hour of `range`, in whole hours since the epoch. */
-export function listWallHours(range: TimeRange): Int32Array {
-  const firstHour = range.from / HOUR_MS;
-  const wallHours = new Int32Array(range.to / HOUR_MS - firstHour);
-  let index = 0;
-  while (index < wallHours.length) {
-    const span = getOffsetSpan(range.from + index * HOUR_MS);
-    const endIndex = Math.min(wallHours.length, span.to / HOUR_MS - firstHour);
-    const firstWallHour = firstHour + span.offsetMs / HOUR_MS;
-    for (; index < endIndex; index++) wallHours[index] = firstWallHour + index;
+/** Splits the hours of `range` at each clock change. */
+export function listClockRuns(range: TimeRange): ClockRun[] {
+  const runs: ClockRun[] = [];
+  let from = range.from;
+  while (from < range.to) {
+    const span = getOffsetSpan(from);
+    const to = Math.min(span.to, range.to);
+    runs.push({
+      startIndex: (from - range.from) / HOUR_MS,
+      endIndex: (to - range.from) / HOUR_MS,
+      firstWallHour: (from + span.offsetMs) / HOUR_MS,
+    });
+    from = to;
   }
-  return wallHours;
+  return runs;
+}
+
+/** Returns the wall time of each hour of `range`, in whole hours since the epoch. */
+export function listWallHours(range: TimeRange): number[] {
+  return listClockRuns(range).flatMap(({ startIndex, endIndex, firstWallHour }) =>
+    Array.from({ length: endIndex - startIndex }, (_, offset) => firstWallHour + offset),
+  );
 }
 
 /** Returns 0 for Monday 00:00 through 167 for Sunday 23:00. */

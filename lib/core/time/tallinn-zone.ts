@@ -8,7 +8,7 @@ import { DAY_MS } from './range';
 export type WallTime = number;
 
 /** A range within which Tallinn's UTC offset is constant. */
-export interface OffsetSpan extends TimeRange {
+interface OffsetSpan extends TimeRange {
   offsetMs: number;
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { AppError } from '@/lib/core/errors';
 import { createBoundedSchema, MAX_NAME_LENGTH, OFFER_LIMITS } from '@/lib/core/limits';
@@ -56,7 +56,8 @@ const detailsSchema = z.object({
 const entryListFileSchema = z.object({ version: labelSchema, entries: z.array(z.unknown()) });
 
 const feedPackageSchema = z
-  .looseObject({ monthly_fee_cents: z.number().nullish() })
+  .object({ monthly_fee_cents: z.number().nullish() })
+  .passthrough()
   .transform((item) => ({
     id: item.id,
     name: item.name,

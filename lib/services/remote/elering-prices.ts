@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createBoundedSchema, SPOT_PRICE_LIMITS } from '@/lib/core/limits';
 import { mergePrices } from '@/lib/core/prices/history';
@@ -20,17 +20,18 @@ export function toSpotPrice(unixSeconds: number, eurPerMWh: number): SpotPrice {
   };
 }
 
-const priceSchema = z
-  .object({
-    timestamp: z.number(),
-    price: createBoundedSchema(SPOT_PRICE_LIMITS),
-  })
-  .transform(({ timestamp, price }) => toSpotPrice(timestamp, price))
-  .refine(({ periodStart, resolutionMin }) => periodStart % (resolutionMin * MINUTE_MS) === 0);
+function isAligned({ periodStart, resolutionMin }: SpotPrice): boolean {
+  return periodStart % (resolutionMin * MINUTE_MS) === 0;
+}
+
+const pricesSchema = z
+  .array(z.object({ timestamp: z.number(), price: createBoundedSchema(SPOT_PRICE_LIMITS) }))
+  .transform((rows) => rows.map(({ timestamp, price }) => toSpotPrice(timestamp, price)))
+  .refine((prices) => prices.every(isAligned));
 
 const responseSchema = z.object({
   success: z.literal(true),
-  data: z.object({ ee: z.array(priceSchema).nullish() }),
+  data: z.object({ ee: pricesSchema.nullish() }),
 });
 
 export function createPriceClient(

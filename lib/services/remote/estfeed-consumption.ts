@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { AppError } from '@/lib/core/errors';
 import { MAX_READING_KWH } from '@/lib/core/limits';

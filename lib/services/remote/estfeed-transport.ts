@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { AppError } from '@/lib/core/errors';
 import { MINUTE_MS, SECOND_MS } from '@/lib/core/time/range';

@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import type { ZodType, ZodTypeDef } from 'zod/v3';
 
 import { AppError, throwIfAborted } from '@/lib/core/errors';
 import { SECOND_MS } from '@/lib/core/time/range';
@@ -85,7 +85,7 @@ export function createHttpClient(
 
 export function parseJsonResponse<Body>(
   { status, body }: HttpResponse,
-  schema: ZodType<Body>,
+  schema: ZodType<Body, ZodTypeDef, unknown>,
 ): Body {
   if (status !== 200) throw new AppError('service-error', `status is ${status}, expected 200`);
   try {

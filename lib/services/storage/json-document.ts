@@ -1,10 +1,10 @@
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 
 import { maskErrors } from '@/lib/core/errors';
 
 import type { KeyValueStore } from '../interfaces';
 
-export interface LoadedDocument<Value> {
+interface LoadedDocument<Value> {
   /** Null when nothing is stored or the stored text is corrupt. */
   value: Value | null;
   isCorrupt: boolean;
