@@ -3,10 +3,10 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
+import { ENDPOINTS } from '@/constants/endpoints';
 import { registerAlertTask } from '@/lib/services/device/background-task';
 import { baseServices } from '@/lib/services/device/base-services';
 import { createDeviceServices } from '@/lib/services/device/device-services';
-import { ENDPOINTS } from '@/constants/endpoints';
 import type { Services } from '@/lib/services/interfaces';
 import { createRemoteServices } from '@/lib/services/remote/remote-services';
 import { unavailableBilling } from '@/lib/services/unavailable-billing';

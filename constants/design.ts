@@ -14,7 +14,7 @@ export const CONTENT_COLUMN = {
   gap: SPACING.md,
 } as const;
 
-export const FONT_FAMILY = {
+const FONT_FAMILY = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',

@@ -1,8 +1,7 @@
-import { use, useEffect, useState } from 'react';
-import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-
 import { App } from '@/app/App';
 import { reconcileReminders } from '@/lib/store/thunks/reminder-thunks';
+import { use, useEffect, useState } from 'react';
+import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createDevEnvironment, type DevEnvironment } from './dev-environment';
 import { parseDevOptions } from './dev-options';

@@ -1,20 +1,26 @@
+import { systemClock } from '@/lib/services/device/system-clock';
 import { registerRootComponent } from 'expo';
 import { createElement, Suspense } from 'react';
 import { Platform } from 'react-native';
 
-import { systemClock } from '@/lib/services/device/system-clock';
-
 import { createDevEnvironment, type DevEnvironment } from './dev-environment';
+import type { DevHost } from './dev-host';
 import { parseDevOptions } from './dev-options';
 import { DevRoot } from './DevRoot';
 import { loadSampleHousehold } from './sample-household';
 
+/** Each host imports modules that the other platform cannot load. */
+async function createHost(): Promise<DevHost> {
+  if (Platform.OS === 'web') {
+    const { createBrowserHost } = await import('./browser/browser-host');
+    return createBrowserHost(systemClock);
+  }
+  const { createPhoneHost } = await import('./phone-host');
+  return createPhoneHost(systemClock);
+}
+
 async function startEnvironment(): Promise<DevEnvironment> {
-  // Each host imports modules that the other platform cannot load.
-  const { createHost } = await (Platform.OS === 'web'
-    ? import('./browser/browser-host')
-    : import('./phone-host'));
-  const host = createHost(systemClock);
+  const host = await createHost();
   const parameters = host.readParameters();
   const environment = createDevEnvironment(host, parseDevOptions(parameters));
   // If this fails, the app starts all the same and shows the cause.

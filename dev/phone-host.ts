@@ -1,14 +1,13 @@
-import { registerDevMenuItems } from 'expo-dev-menu';
-
 import { ENDPOINTS } from '@/constants/endpoints';
 import { createDeviceServices } from '@/lib/services/device/device-services';
 import type { Clock, Notifier } from '@/lib/services/interfaces';
 import { createMemoryNotifier } from '@/test/fakes/memory-notifier';
+import { registerDevMenuItems } from 'expo-dev-menu';
 
 import type { DevHost } from './dev-host';
 
 /** A phone uses its real picker, keychain and notifications, which are mirrored for the panel. */
-export function createHost(clock: Clock): DevHost {
+export function createPhoneHost(clock: Clock): DevHost {
   const deviceServices = createDeviceServices(clock);
   const notificationLog = createMemoryNotifier(clock);
   const callBoth = async (call: (notifier: Notifier) => Promise<void>) => {

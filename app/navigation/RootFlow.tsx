@@ -5,8 +5,8 @@ import { useAppClock } from '@/hooks/use-app-clock';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { updateSettings } from '@/lib/store/thunks/settings-thunks';
 
-import { OnboardingScreen, type OnboardingExit } from '../startup/OnboardingScreen';
 import { NavigationRoot } from './NavigationRoot';
+import { OnboardingScreen, type OnboardingExit } from '../startup/OnboardingScreen';
 
 /** The form opens above Compare, which then leads on to the remaining steps. */
 const PACKAGE_SETUP_STATE: InitialState = {

@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { StackParamList } from '@/types/navigation';
 
+import { TabNavigator } from './TabNavigator';
 import { CustomPeriodScreen } from '../compare/CustomPeriodScreen';
 import { MarketScreen } from '../compare/MarketScreen';
 import { ResultDetailScreen } from '../compare/ResultDetailScreen';
@@ -20,7 +21,6 @@ import { AlertThresholdScreen } from '../settings/AlertThresholdScreen';
 import { DayNightScreen } from '../settings/DayNightScreen';
 import { LanguageScreen } from '../settings/LanguageScreen';
 import { VatScreen } from '../settings/VatScreen';
-import { TabNavigator } from './TabNavigator';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<StackParamList>();
 

@@ -1,9 +1,9 @@
 import { SectionList } from 'react-native';
 
 import { Footnote, IconButton, SectionTitle, Stack } from '@/components/design';
-import { RefreshStatus } from '@/components/ui/RefreshStatus';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
 import { CatalogueEntryCard } from '@/components/ui/package/CatalogueEntryCard';
+import { RefreshStatus } from '@/components/ui/RefreshStatus';
 import { useContentStyle } from '@/hooks/use-content-style';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';

@@ -8,8 +8,8 @@ import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { launchApp } from '@/lib/store/thunks/lifecycle-thunks';
 
-import { RootFlow } from '../navigation/RootFlow';
 import { FailureScreen } from './FailureScreen';
+import { RootFlow } from '../navigation/RootFlow';
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 

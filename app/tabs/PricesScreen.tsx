@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { IconButton } from '@/components/design';
-import { RefreshStatus } from '@/components/ui/RefreshStatus';
 import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { TabScreen } from '@/components/ui/layout/TabScreen';
 import { PriceOverview } from '@/components/ui/prices/PriceOverview';
+import { RefreshStatus } from '@/components/ui/RefreshStatus';
 import { SettingsNotice } from '@/components/ui/SettingsNotice';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';

@@ -4,7 +4,7 @@ import { SPACING } from '@/constants/design';
 
 import { Text } from './Text';
 
-export interface Figure {
+interface Figure {
   label: string;
   value: string;
 }

@@ -27,7 +27,7 @@ function applySwitchThumbStyle(): void {
   document.head.append(style);
 }
 
-export function createHost(clock: Clock): DevHost {
+export function createBrowserHost(clock: Clock): DevHost {
   applySwitchThumbStyle();
   const notifier = createMemoryNotifier(clock);
   return {

@@ -1,11 +1,10 @@
-import { useSyncExternalStore } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-
 import { Text } from '@/components/design';
 import { LIGHT_THEME, SPACING } from '@/constants/design';
 import type { Entitlement } from '@/lib/services/interfaces';
 import { refreshEntitlement } from '@/lib/store/thunks/billing-thunks';
 import { checkAlertInBackground } from '@/lib/store/thunks/lifecycle-thunks';
+import { useSyncExternalStore } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { DevEnvironment } from '../dev-environment';
 import { OPTION_CHOICES, type DevOptions } from '../dev-options';

@@ -1,6 +1,5 @@
-import { Pressable, StyleSheet, Text } from 'react-native';
-
 import { LIGHT_THEME } from '@/constants/design';
+import { Pressable, StyleSheet, Text } from 'react-native';
 
 interface PanelButtonProps {
   label: string;

@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
-
 import { Stack, Text } from '@/components/design';
+import type { ReactNode } from 'react';
 
 export function PanelSection({ title, children }: { title: string; children: ReactNode }) {
   return (

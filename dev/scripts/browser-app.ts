@@ -1,7 +1,6 @@
-import { chromium } from '@playwright/test';
-
 import type { Language } from '@/lib/core/settings';
 import { AppDriver } from '@/test/e2e/support/app-driver';
+import { chromium } from '@playwright/test';
 
 import { getLaunchOptions } from './chromium';
 import { startStaticServer } from './static-server';

@@ -1,8 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
-import Papa from 'papaparse';
-
 import { analyzePeriod, getRequiredPriceRange } from '@/lib/core/comparison/analysis';
 import { getPeriodRange } from '@/lib/core/comparison/period';
 import { buildReport } from '@/lib/core/comparison/report';
@@ -16,6 +14,7 @@ import { parseCatalogue } from '@/lib/services/remote/catalogue-parser';
 import { toSpotPrice } from '@/lib/services/remote/elering-prices';
 import type { ParsedConsumption } from '@/types/consumption';
 import type { HourlySeries, TimeRange } from '@/types/time';
+import { parse as parseCsv } from 'papaparse';
 
 const USAGE = 'Usage: npm run -s replay -- FILE [--prices CSV --catalogue JSON --months N]';
 
@@ -67,7 +66,7 @@ function describeImport({ series, rowCount, skippedRows }: ParsedConsumption) {
 }
 
 async function readPrices(path: string) {
-  const { data: rows } = Papa.parse<[string, string]>(await readFile(path, 'utf8'), {
+  const { data: rows } = parseCsv<[string, string]>(await readFile(path, 'utf8'), {
     skipEmptyLines: true,
   });
   return rows

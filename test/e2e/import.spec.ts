@@ -90,7 +90,7 @@ test('a full disk is reported, and the same preview can be confirmed afterwards'
 }) => {
   await app.openAsNewUser('disk=full');
   await app.importFile(loadFixture('elektrilevi-solar'));
-  await expect(app.root.getByRole('alert')).toContainText('Free some space');
+  await expect(app.root.getByRole('alert')).toContainText('Free up some space');
   await app.pressPanelButton('disk: free');
   await app.pressButton('preview.confirm');
   await expect(app.getText('Your newest reading is from 16 Jun 2026')).toBeVisible();

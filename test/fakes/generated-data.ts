@@ -53,7 +53,7 @@ export function generatePrices({ from, to }: TimeRange, getPrice = generatePrice
 }
 
 /** A family home of about 5,000 kWh a year. */
-export function generateKWh(instant: Instant): number {
+function generateKWh(instant: Instant): number {
   const { hour, winterWeight } = describeInstant(instant);
   const activity = 0.4 * getPeakWeight(hour, 7.5, 1.5) + 0.9 * getPeakWeight(hour, 19.5, 2.5);
   const kWh = (0.18 + 0.35 * winterWeight + activity) * (0.6 + 0.8 * hashToUnit(instant / HOUR_MS));

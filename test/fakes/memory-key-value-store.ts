@@ -1,5 +1,5 @@
-export function createMemoryKeyValueStore(entries = {}) {
-  const items = new Map(Object.entries(entries));
+export function createMemoryKeyValueStore() {
+  const items = new Map();
   return {
     items,
     getItem: async (key) => items.get(key) ?? null,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getDayRange } from '@/lib/core/time/tallinn-calendar';
 import { selectDataRange } from '@/lib/store/selectors/import-selectors';

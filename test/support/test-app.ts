@@ -41,6 +41,12 @@ export async function createTestServices({
   };
 }
 
+export function loadConsumption(services, range) {
+  return createRepositories(createDatabase(services.openSqlConnection)).readings.loadConsumption(
+    range,
+  );
+}
+
 /** Launches the real store on `services`. Calling it again with the same services is a relaunch. */
 export async function launchTestApp(services) {
   const { dispatch, getState } = createAppStore(services);
@@ -64,8 +70,7 @@ export async function launchTestApp(services) {
     dispatch,
     getState,
     previewFile,
-    loadConsumption: createRepositories(createDatabase(services.openSqlConnection)).readings
-      .loadConsumption,
+    loadConsumption: (range) => loadConsumption(services, range),
     async importSeries(series, meterEic?) {
       await previewFile(toEleringCsv(series, meterEic));
       await dispatch(confirmImport('merge'));

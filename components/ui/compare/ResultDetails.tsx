@@ -6,8 +6,8 @@ import type { TimeRange } from '@/types/time';
 
 import { SummaryCard } from '../cards/SummaryCard';
 import { LinkButton } from '../LinkButton';
-import { PackageCard } from '../package/PackageCard';
 import { MonthTable } from './MonthTable';
+import { PackageCard } from '../package/PackageCard';
 
 export function ResultDetails({ result, range }: { result: RankedResult; range: TimeRange }) {
   const { t, formatCents, formatDayRange, formatEur, formatMonth } = useLocalizer();

@@ -2,8 +2,8 @@ import { Banner } from '@/components/design';
 import { useLocalizer } from '@/hooks/use-localizer';
 import type { UsageReport } from '@/lib/core/comparison/usage-report';
 
-import { SummaryCard } from '../cards/SummaryCard';
 import { ConsumptionChart } from './ConsumptionChart';
+import { SummaryCard } from '../cards/SummaryCard';
 
 const LABELLED_HOURS = [0, 6, 12, 18];
 

@@ -4,9 +4,9 @@ import type { DayPrices } from '@/lib/core/prices/day-prices';
 import { containsInstant } from '@/lib/core/time/range';
 import { selectNow } from '@/lib/store/selectors/app-selectors';
 
+import { LEVEL_MARKERS } from './price-levels';
 import { ChartLegend } from '../charts/ChartLegend';
 import { ColumnChart } from '../charts/ColumnChart';
-import { LEVEL_MARKERS } from './price-levels';
 
 const LABELLED_TIMES = ['00:00', '06:00', '12:00', '18:00'];
 

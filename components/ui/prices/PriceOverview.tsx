@@ -11,11 +11,11 @@ import { containsInstant } from '@/lib/core/time/range';
 import { selectNow } from '@/lib/store/selectors/app-selectors';
 import { selectCurrentPackage } from '@/lib/store/selectors/package-selectors';
 
-import { TitledCard } from '../cards/TitledCard';
 import { CheapestWindowCard } from './CheapestWindowCard';
 import { DayPriceChart } from './DayPriceChart';
 import { PriceHero } from './PriceHero';
 import { PriceStrip } from './PriceStrip';
+import { TitledCard } from '../cards/TitledCard';
 
 interface PriceOverviewProps {
   today: DayPrices;

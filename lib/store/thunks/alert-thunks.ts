@@ -10,11 +10,11 @@ import type { AlertCheck, AlertComparison, AlertState } from '@/types/notificati
 import type { HourlySeries } from '@/types/time';
 
 import { createSingleFlightThunk, type ThunkContext } from '../create-thunk';
+import { loadPriceHistory } from './price-history-thunks';
 import { selectLocalizer } from '../selectors/app-selectors';
 import { selectDataRange } from '../selectors/import-selectors';
 import { selectCatalogueEntries, selectCurrentPackage } from '../selectors/package-selectors';
 import { setAlertState } from '../slices/notifications-slice';
-import { loadPriceHistory } from './price-history-thunks';
 
 /** Returns whether the notification was posted. */
 async function deliverAlert(

@@ -2,9 +2,9 @@ import { AppError, maskErrors } from '@/lib/core/errors';
 import type { Entitlement } from '@/lib/services/interfaces';
 
 import { createSingleFlightThunk, createThunk } from '../create-thunk';
-import { selectIsPro } from '../selectors/app-selectors';
 import { syncNotifications } from './reminder-thunks';
 import { persistSettings } from './settings-thunks';
+import { selectIsPro } from '../selectors/app-selectors';
 
 const applyEntitlement = createThunk(async ({ dispatch, getState }, entitlement: Entitlement) => {
   const proUnlocked = entitlement === 'owned';

@@ -6,11 +6,11 @@ import { getErrorCode } from '@/lib/core/errors';
 import { assertAllowedByPlan } from '@/lib/core/plan';
 
 import { createThunk } from '../create-thunk';
+import { loadPriceHistory } from './price-history-thunks';
 import { selectIsPro } from '../selectors/app-selectors';
 import { selectAnalysis } from '../selectors/comparison-selectors';
 import { requireDataRange } from '../selectors/import-selectors';
 import { setPeriod, startRun, updateRun } from '../slices/comparison-slice';
-import { loadPriceHistory } from './price-history-thunks';
 
 export const changePeriod = createThunk(async ({ dispatch, getState }, period: Period) => {
   assertAllowedByPlan({ feature: 'period', period }, selectIsPro(getState()));

@@ -5,8 +5,8 @@ import type { Meter } from '@/types/consumption';
 import type { HourlySeries } from '@/types/time';
 
 import { createThunk } from '../create-thunk';
-import { selectLatestApiImport } from '../selectors/import-selectors';
 import { confirmImport, previewImport } from './import-thunks';
+import { selectLatestApiImport } from '../selectors/import-selectors';
 
 export interface DownloadRequest {
   /** `update` continues the latest download; `full` covers the last 12 months. */

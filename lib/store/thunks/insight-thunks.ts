@@ -4,10 +4,10 @@ import { buildUsageReport } from '@/lib/core/comparison/usage-report';
 import { assertAllowedByPlan } from '@/lib/core/plan';
 
 import { createThunk } from '../create-thunk';
+import { loadPriceHistory, type DownloadObserver } from './price-history-thunks';
 import { selectIsPro } from '../selectors/app-selectors';
 import { requireDataRange } from '../selectors/import-selectors';
 import { selectCatalogueEntries } from '../selectors/package-selectors';
-import { loadPriceHistory, type DownloadObserver } from './price-history-thunks';
 
 export const loadUsageReport = createThunk(
   async ({ dispatch, getState, repositories }, observer?: DownloadObserver) => {

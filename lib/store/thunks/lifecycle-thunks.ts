@@ -3,13 +3,13 @@ import { restoreSettings } from '@/lib/core/settings';
 
 import { createSingleFlightThunk, createThunk, type AppThunk } from '../create-thunk';
 import { createDataScope, type Runtime } from '../runtime';
-import { failStartup, setNow } from '../slices/app-slice';
-import { resetState, type StoredState } from '../slices/reset-state';
-import { setSettings } from '../slices/settings-slice';
 import { checkAlert } from './alert-thunks';
 import { refreshEntitlement } from './billing-thunks';
 import { refreshCatalogue, refreshPrices } from './refresh-thunks';
 import { reconcileReminders } from './reminder-thunks';
+import { failStartup, setNow } from '../slices/app-slice';
+import { resetState, type StoredState } from '../slices/reset-state';
+import { setSettings } from '../slices/settings-slice';
 
 type Storage = Pick<Runtime, 'services' | 'repositories' | 'documents'>;
 

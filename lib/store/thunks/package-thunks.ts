@@ -5,10 +5,10 @@ import { assertAllowedByPlan } from '@/lib/core/plan';
 import type { CatalogueEntry, PackageDraft } from '@/types/package';
 
 import { createSingleFlightThunk, createThunk } from '../create-thunk';
+import { syncNotifications } from './reminder-thunks';
 import { selectIsPro } from '../selectors/app-selectors';
 import { selectAlternatives } from '../selectors/package-selectors';
 import { setPackages } from '../slices/packages-slice';
-import { syncNotifications } from './reminder-thunks';
 
 /** Inserts or updates by `draft.id`, so saving the same form twice stores one package. */
 export const savePackage = createThunk(

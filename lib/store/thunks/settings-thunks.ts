@@ -3,13 +3,13 @@ import { assertAllowedByPlan } from '@/lib/core/plan';
 import { hasValidDayHours, settingsSchema, type Settings } from '@/lib/core/settings';
 
 import { createThunk } from '../create-thunk';
+import { reconcileReminders, syncNotifications } from './reminder-thunks';
 import { selectIsPro } from '../selectors/app-selectors';
 import { dismissSettingsNotice } from '../slices/app-slice';
 import { setSettings } from '../slices/settings-slice';
-import { reconcileReminders, syncNotifications } from './reminder-thunks';
 
 /** The entitlement is not the user's to set. */
-export type SettingsChange = Partial<Omit<Settings, 'proUnlocked'>>;
+type SettingsChange = Partial<Omit<Settings, 'proUnlocked'>>;
 
 export const persistSettings = createThunk(
   ({ dispatch, getState, documents, runWrite }, change: Partial<Settings>) =>

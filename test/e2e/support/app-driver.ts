@@ -6,7 +6,7 @@ import type { MessageKey, Translate } from '@/lib/i18n/translator';
 import type { ApiKey } from '@/types/consumption';
 
 /** A Wednesday, after tomorrow's prices are published. */
-export const DEFAULT_TIME = '2027-01-13T15:20:00+02:00';
+const DEFAULT_TIME = '2027-01-13T15:20:00+02:00';
 
 type Tab = 'prices' | 'compare' | 'package' | 'settings';
 
