@@ -3,30 +3,23 @@ import { registerRootComponent } from 'expo';
 import { createElement, Suspense } from 'react';
 import { Platform } from 'react-native';
 
+import { installPageApi } from './bench/page-api';
+import { createBrowserHost } from './browser/browser-host';
 import { createDevEnvironment, type DevEnvironment } from './dev-environment';
-import type { DevHost } from './dev-host';
 import { parseDevOptions } from './dev-options';
 import { DevRoot } from './DevRoot';
+import { createPhoneHost } from './phone-host';
 import { loadSampleHousehold } from './sample-household';
 
-/** Each host imports modules that the other platform cannot load. */
-async function createHost(): Promise<DevHost> {
-  if (Platform.OS === 'web') {
-    const { createBrowserHost } = await import('./browser/browser-host');
-    return createBrowserHost(systemClock);
-  }
-  const { createPhoneHost } = await import('./phone-host');
-  return createPhoneHost(systemClock);
-}
-
 async function startEnvironment(): Promise<DevEnvironment> {
-  const host = await createHost();
+  const host =
+    Platform.OS === 'web' ? createBrowserHost(systemClock) : createPhoneHost(systemClock);
   const parameters = host.readParameters();
   const environment = createDevEnvironment(host, parseDevOptions(parameters));
   // If this fails, the app starts all the same and shows the cause.
   if ('demo' in parameters)
     await Promise.allSettled([environment.store.dispatch(loadSampleHousehold())]);
-  if ('benchmark' in parameters) (await import('./bench/page-api')).installPageApi(environment);
+  if ('benchmark' in parameters) installPageApi(environment);
   return environment;
 }
 

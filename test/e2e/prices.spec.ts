@@ -55,6 +55,24 @@ test('negative prices, a tiny negative one and a spike read properly', async ({ 
   );
 });
 
+test('positive and negative bars start at the zero line', async ({ app, page }) => {
+  await mockRemoteHosts(page, {
+    getPrice: (instant) => ({ 14: -200, 16: 300 })[getTallinnParts(instant).hour] ?? 80,
+  });
+  await app.openAsNewUser('services=live');
+  const chart = app.getRegion('prices.today').getByRole('img');
+  const getBarBox = (color) =>
+    chart.locator(`[style*="background-color: ${color}"]`).first().boundingBox();
+  const [negativeBar, positiveBar] = [
+    await getBarBox('rgb(52, 199, 89)'),
+    await getBarBox('rgb(255, 59, 48)'),
+  ];
+  const zeroLabel = await chart.getByText('0', { exact: true }).boundingBox();
+  const zeroY = zeroLabel.y + zeroLabel.height / 2;
+  expect(Math.abs(negativeBar.y - zeroY)).toBeLessThanOrEqual(1);
+  expect(Math.abs(positiveBar.y + positiveBar.height - zeroY)).toBeLessThanOrEqual(1);
+});
+
 test('dragging over the chart reads out the hour under the finger', async ({ app, page }) => {
   await app.openAsNewUser();
   const box = await app.getRegion('prices.today').getByRole('img').boundingBox();

@@ -2,26 +2,18 @@ import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Divider, FigureGrid, Stack, Text } from '@/components/design';
-import { SPACING, type Tone } from '@/constants/design';
+import { SPACING } from '@/constants/design';
 
 interface SummaryCardProps {
   label: string;
   /** The answer in one sentence. */
   sentence?: string;
   figure?: string;
-  figureTone?: Tone;
   caption: string;
   details: ComponentProps<typeof FigureGrid>['figures'];
 }
 
-export function SummaryCard({
-  label,
-  sentence,
-  figure,
-  figureTone,
-  caption,
-  details,
-}: SummaryCardProps) {
+export function SummaryCard({ label, sentence, figure, caption, details }: SummaryCardProps) {
   return (
     <Card role="region" aria-label={label} style={styles.card}>
       <Stack gap="sm">
@@ -34,7 +26,7 @@ export function SummaryCard({
           </Text>
         )}
         {figure !== undefined && (
-          <Text variant="summaryFigure" tone={figureTone} isCentered isFigure>
+          <Text variant="summaryFigure" isCentered isFigure>
             {figure}
           </Text>
         )}

@@ -8,8 +8,7 @@ import { PLOT_HEIGHT, type ChartColumn } from './chart-model';
 
 const BAR_SHARE_OF_COLUMN = 0.72;
 const MAX_BAR_WIDTH = 40;
-/** The library leaves this much space above its top rule. */
-const LIBRARY_TOP_PADDING = 10;
+const TOP_PADDING = 10;
 
 interface BarPlotProps {
   columns: readonly ChartColumn[];
@@ -17,9 +16,9 @@ interface BarPlotProps {
   width: number;
 }
 
-/** Only the bars and rules. Labels and the selection are drawn around it, so dragging never redraws it. */
+/** Only the bars. The axes and the selection are drawn around them, so dragging redraws no bar. */
 export function BarPlot({ columns, scale, width }: BarPlotProps) {
-  const { tones, divider } = useTheme();
+  const { tones } = useTheme();
   const columnWidth = width / columns.length;
   const barCount = columns[0]?.bars.length ?? 1;
   const barWidth = Math.min(MAX_BAR_WIDTH, (columnWidth * BAR_SHARE_OF_COLUMN) / barCount);
@@ -34,10 +33,10 @@ export function BarPlot({ columns, scale, width }: BarPlotProps) {
   );
 
   return (
-    <View aria-hidden style={styles.plot}>
+    <View aria-hidden style={[styles.plot, { left: columnGap / 2 }]}>
       <BarChart
         data={data}
-        width={width}
+        width={width - columnGap / 2}
         height={stepHeight * scale.sectionsAbove}
         stepHeight={stepHeight}
         stepValue={scale.step}
@@ -48,14 +47,12 @@ export function BarPlot({ columns, scale, width }: BarPlotProps) {
         barBorderTopLeftRadius={3}
         barBorderTopRightRadius={3}
         minHeight={2}
-        initialSpacing={columnGap / 2}
+        initialSpacing={0}
         endSpacing={0}
-        rulesType="solid"
-        rulesColor={divider}
-        xAxisColor={tones.muted.graphic}
+        yAxisExtraHeight={TOP_PADDING}
         yAxisThickness={0}
         yAxisLabelWidth={0}
-        hideYAxisText
+        hideAxesAndRules
         disablePress
         disableScroll
       />
@@ -66,8 +63,7 @@ export function BarPlot({ columns, scale, width }: BarPlotProps) {
 const styles = StyleSheet.create({
   plot: {
     position: 'absolute',
-    top: -LIBRARY_TOP_PADDING,
-    left: 0,
+    top: -TOP_PADDING,
     right: 0,
     pointerEvents: 'none',
   },

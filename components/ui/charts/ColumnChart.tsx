@@ -10,6 +10,7 @@ import { getAxisScale, getFractionFromTop } from '@/lib/charts/axis-scale';
 import { BarPlot } from './BarPlot';
 import { PLOT_HEIGHT, type ChartColumn } from './chart-model';
 import { ChartReadout } from './ChartReadout';
+import { GridLines } from './GridLines';
 import { MarkerStrip } from './MarkerStrip';
 import { NowMarker } from './NowMarker';
 import { XAxis } from './XAxis';
@@ -90,6 +91,7 @@ export function ColumnChart({
                     },
                   ]}
                 />
+                <GridLines ticks={scale.ticks} />
                 {width > 0 && <BarPlot columns={columns} scale={scale} width={width} />}
                 {referenceValue !== undefined && (
                   <View

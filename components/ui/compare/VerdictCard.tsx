@@ -10,9 +10,8 @@ export function VerdictCard({ report, usage }: { report: ComparisonReport; usage
   const localizer = useLocalizer();
   const { t, formatDayRange, formatEur, formatKWh, formatPercent } = localizer;
   const { best, outcome, current } = report.seasonVerdict ?? report.verdict;
-  const isSwitch = outcome === 'switch';
   const caption =
-    isSwitch && current
+    outcome === 'switch' && current
       ? t('verdict.insteadOf', { amount: formatEur(current.totalWithFeesEur) })
       : t('verdict.costCaption');
   const notes = listVerdictNotes(localizer, report);
@@ -23,7 +22,6 @@ export function VerdictCard({ report, usage }: { report: ComparisonReport; usage
         label={t(report.seasonVerdict ? 'verdict.estimateLabel' : 'verdict.label')}
         sentence={describeVerdict(localizer, report.seasonVerdict ?? report.verdict)}
         figure={formatEur(best.totalWithFeesEur)}
-        figureTone={isSwitch ? 'success' : undefined}
         caption={`${caption}\n${formatDayRange(usage.range)}`}
         details={[
           { label: t('results.energy'), value: formatEur(best.totalEur) },
