@@ -5,7 +5,8 @@ export type FileErrorCode =
   | 'too-coarse'
   | 'no-readings'
   | 'ambiguous-columns'
-  | 'ambiguous-dates';
+  | 'ambiguous-dates'
+  | 'corrupted-decimals';
 
 export type PeriodErrorCode = 'period-reversed' | 'period-outside-data' | 'period-too-long';
 

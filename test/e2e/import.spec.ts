@@ -66,6 +66,7 @@ for (const [code, createContent] of Object.entries({
   'not-csv': () => 'PK\x03\x04',
   'too-large': () => Buffer.alloc(21 * 1024 * 1024, '1'),
   'ambiguous-columns': () => '01.01.2026 00:00;1;2',
+  'corrupted-decimals': () => `Aeg;kWh,${'\n01.01.2026 00:00;0,64'.repeat(100)}`,
   'ambiguous-dates': () => '01/02/2026 00:00;1',
 })) {
   test(`a file refused as ${code} gets its own message`, async ({ app }) => {

@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { parseConsumptionCsv, readConsumptionFile } from '@/lib/core/csv/read-consumption';
 import { summarizeSeries } from '@/lib/core/time/hourly-series';
+import { buildConstantSeries } from '@/test/support/builders';
+import { toEleringCsv } from '@/test/support/consumption-csv';
 
 function readBytes(bytes) {
   return readConsumptionFile({ sizeBytes: bytes.length, readBytes: async () => bytes });
@@ -112,6 +114,41 @@ describe('refusals', () => {
     ['over a million lines', '\n'.repeat(1_000_001), 'too-large'],
   ])('%s is refused', (_name, text, code) => {
     expect(() => parseConsumptionCsv(text)).toThrow(expect.objectContaining({ code }));
+  });
+
+  test.each([
+    'Generated (kWh)',
+    'Sold energy (kWh)',
+    'PV yield (kWh)',
+    'Müüdud energia / kWh',
+    'Проданная энергия / кВт·ч',
+    'Тариф (центов/кВт·ч)',
+    'Tarbitud gaas / m3',
+  ])('the column "%s" is not consumption', (label) => {
+    expect(() => parseConsumptionCsv(`Aeg;${label}\n01.01.2026 00:00;9`)).toThrow(
+      'not-consumption',
+    );
+  });
+
+  test.each(['Periood;Toodetud energia', 'EIC;38ZEE-00000002-B'])(
+    'a second table under "%s" is refused',
+    (line) => {
+      const text = `${loadFixture('elering-spring-23-hours')}\n${line}\n28.03.2026 00:00;9`;
+      expect(() => parseConsumptionCsv(text)).toThrow('ambiguous-columns');
+    },
+  );
+
+  test('hours numbered 1 to 24 are refused', () => {
+    expect(() => parseConsumptionCsv('Kuupäev;Tund;kWh\n01.01.2026;23;1\n01.01.2026;24;1')).toThrow(
+      'ambiguous-columns',
+    );
+  });
+
+  test("a re-save that dropped the fractions' leading zeros is refused", () => {
+    const resaved = toEleringCsv(buildConstantSeries('2026-06-01', '2026-06-07', 0.064))
+      .replace('kWh', 'kWh,')
+      .replaceAll(',064', ',64');
+    expect(() => parseConsumptionCsv(resaved)).toThrow('corrupted-decimals');
   });
 
   test('a file over 20 MB is refused without being read', async () => {

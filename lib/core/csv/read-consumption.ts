@@ -2,32 +2,19 @@ import type { ParsedConsumption } from '@/types/consumption';
 import type { HourlySeries, Instant } from '@/types/time';
 
 import { AppError } from '../errors';
-import { collectReadings, type Reading, type TableReadings } from './readings';
+import { assertPlausibleReadings } from './plausibility';
+import { collectReadings, type TableReadings } from './readings';
 import { splitRows } from './split-rows';
-import { findTable, type Table } from './table';
-import { getTimestampText } from './time-columns';
+import { findTable } from './table';
 import { createSeries, trimSeries } from '../time/hourly-series';
 import { HOUR_MS, MINUTES_PER_HOUR } from '../time/range';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 const QUARTERS_PER_HOUR = 4;
-const SHORTEST_DAY_MINUTES = 23 * MINUTES_PER_HOUR;
 
 export interface ReadableFile {
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
-}
-
-function isCoarserThanHours(
-  { dataRows, timeColumns }: Table,
-  readings: readonly Reading[],
-): boolean {
-  const hasClockTime = dataRows.some((row) =>
-    /[\sT]\d\d?[:.]\d/i.test(getTimestampText(row, timeColumns).trim()),
-  );
-  const isDayAfterPrevious = ({ startMinutes }: Reading, index: number) =>
-    startMinutes - (readings[index - 1]?.startMinutes ?? 0) >= SHORTEST_DAY_MINUTES;
-  return !hasClockTime || (readings.length > 1 && readings.every(isDayAfterPrevious));
 }
 
 /** Rows are hourly until the first hour with an off-hour time, and quarters from that hour on. */
@@ -60,13 +47,7 @@ export function parseConsumptionCsv(text: string, now: Instant = Infinity): Pars
   const table = findTable(splitRows(text));
   const tableReadings = collectReadings(table, now);
   const { readings, skippedRows } = tableReadings;
-  if (isCoarserThanHours(table, readings)) {
-    throw new AppError('too-coarse', 'rows are at least a day apart');
-  }
-  // In five-minute data, the rows that fall on quarters would pass for a third of the consumption.
-  if (skippedRows.filter(({ reason }) => reason === 'unaligned-time').length > readings.length) {
-    throw new AppError('no-readings', 'most rows start neither on an hour nor on a quarter');
-  }
+  assertPlausibleReadings(table, tableReadings);
   const series = sumIntoHours(tableReadings);
   if (!series)
     throw new AppError('no-readings', `${readings.length} readings form no complete hour`);

@@ -1,11 +1,12 @@
 import type { SkippedRow, SkipReason } from '@/types/consumption';
 import type { Instant } from '@/types/time';
 
+import { AppError } from '../errors';
 import { MAX_READING_KWH } from '../limits';
 import { INVALID_TIME, NONEXISTENT_TIME, readRowTimes } from './row-times';
 import { createValueReader } from './row-values';
 import type { Row } from './split-rows';
-import type { Table } from './table';
+import { startsOtherTable, type Table } from './table';
 import { TOTAL_PATTERN } from './vocabulary';
 import { MINUTE_MS, MINUTES_PER_HOUR, MINUTES_PER_QUARTER } from '../time/range';
 
@@ -44,15 +45,25 @@ function findSkipReason(startMinutes: number, kWh: number, nowMinutes: number): 
   return kWh <= MAX_READING_KWH ? null : 'invalid-value';
 }
 
-/** Sorts `readings` and keeps the last row of each repeated time. */
-function removeDuplicates(readings: Reading[], skippedRows: SkippedRow[]): Reading[] {
+/** A dated total has no clock time, or runs from one midnight to another. */
+function spansWholeDays(row: Row = []): boolean {
+  const clockTimes = row.join(' ').match(/\d+(:\d\d)+/g) ?? [];
+  return clockTimes.length !== 1 && !/[1-9]/.test(clockTimes.join());
+}
+
+/** Sorts `readings` and keeps the last row of each repeated time, unless that row is a dated total. */
+function removeDuplicates(table: Table, readings: Reading[], skippedRows: SkippedRow[]): Reading[] {
+  const isTotal = ({ lineNumber }: Reading) =>
+    spansWholeDays(table.dataRows[lineNumber - table.firstLineNumber]);
+  const getPrecedence = (reading: Reading) => (isTotal(reading) ? 0 : reading.lineNumber);
   readings.sort(
     (first, second) =>
-      first.startMinutes - second.startMinutes || first.lineNumber - second.lineNumber,
+      first.startMinutes - second.startMinutes || getPrecedence(first) - getPrecedence(second),
   );
-  return readings.filter(({ startMinutes, lineNumber }, index) => {
-    const isSuperseded = readings[index + 1]?.startMinutes === startMinutes;
-    if (isSuperseded) skippedRows.push({ lineNumber, reason: 'duplicate-time' });
+  return readings.filter((reading, index) => {
+    const isSuperseded = readings[index + 1]?.startMinutes === reading.startMinutes;
+    if (isSuperseded && !isTotal(reading))
+      skippedRows.push({ lineNumber: reading.lineNumber, reason: 'duplicate-time' });
     return !isSuperseded;
   });
 }
@@ -72,6 +83,9 @@ export function collectReadings(table: Table, now: Instant): TableReadings {
     const startMinutes = times[rowIndex] ?? INVALID_TIME;
     const lineNumber = table.firstLineNumber + rowIndex;
     if (startMinutes === INVALID_TIME) {
+      if (rowIndex < lastTimedIndex && startsOtherTable(row, table)) {
+        throw new AppError('ambiguous-columns', `line ${lineNumber} starts another table`);
+      }
       const isLayout = isLayoutRow(row, table, rowIndex > lastTimedIndex);
       if (!isLayout) skippedRows.push({ lineNumber, reason: 'invalid-time' });
       return;
@@ -92,7 +106,7 @@ export function collectReadings(table: Table, now: Instant): TableReadings {
     previousMinutes = startMinutes;
   });
 
-  const distinctReadings = isAscending ? readings : removeDuplicates(readings, skippedRows);
+  const distinctReadings = isAscending ? readings : removeDuplicates(table, readings, skippedRows);
   skippedRows.sort((first, second) => first.lineNumber - second.lineNumber);
   return { readings: distinctReadings, skippedRows, firstOffHourMinutes };
 }

@@ -2,7 +2,7 @@ import { AppError } from '../errors';
 import { findDatePrefix } from './date-text';
 import type { Row, SplitText } from './split-rows';
 import { findTimeColumns, type TimeColumns } from './time-columns';
-import { findValueIndex } from './value-column';
+import { classifyDirection, findValueIndex } from './value-column';
 import { isNumericCell, parseValue } from './value-text';
 import {
   CONSUMPTION_PATTERN,
@@ -107,6 +107,13 @@ function createMissingTableError(rows: readonly Row[]): AppError {
     : new AppError('no-readings', 'no row has both a date and a number');
 }
 
+/** True for a row without a time that introduces another meter's table or a production table. */
+export function startsOtherTable(row: Row, { meterEic, valueIndex }: Table): boolean {
+  const eic = findEic(row.join(' '));
+  const isOtherMeter = meterEic !== null && eic !== undefined && eic !== meterEic;
+  return isOtherMeter || classifyDirection(row[valueIndex] ?? '') === 'excluded';
+}
+
 /** Locates the table and its columns by content, whichever portal or spreadsheet wrote `rows`. */
 export function findTable({ rows, delimiter }: SplitText): Table {
   const candidateRows = collectSample(rows);
@@ -123,7 +130,7 @@ export function findTable({ rows, delimiter }: SplitText): Table {
   const dataRows = rows.slice(firstDataIndex);
   const sample = collectSample(dataRows);
 
-  const timeColumns = findTimeColumns(dataRows, sample);
+  const timeColumns = findTimeColumns(dataRows, sample, header);
   if (!timeColumns) throw createMissingTableError(rows);
   if (
     INTERVAL_END_LABEL_PATTERN.test(header?.[timeColumns.timeIndex ?? timeColumns.dateIndex] ?? '')

@@ -1,7 +1,9 @@
+import { AppError } from '../errors';
 import { findMinBy } from '../numbers';
 import { detectSlashOrder, findDatePrefix, parseDate, type SlashOrder } from './date-text';
 import type { Row } from './split-rows';
 import { parseTimeOfDay, startsWithTime } from './time-text';
+import { TIME_LABEL_PATTERN } from './vocabulary';
 import { MINUTES_PER_DAY } from '../time/range';
 
 /** Where a table keeps the start of each interval, and how it is written. */
@@ -14,7 +16,7 @@ export interface TimeColumns {
   slashOrder: SlashOrder;
 }
 
-const INTERVAL_END_PATTERN = /(:\d\d)\s?[-–](.*)$/;
+const INTERVAL_END_PATTERN = /([:T]\d\d?(?:\.\d\d)?)\s?[-–](.*)$/;
 
 export function getTimestampText(row: Row, columns: TimeColumns): string {
   const dateCell = row[columns.dateIndex] ?? '';
@@ -32,9 +34,29 @@ function findColumnIndexes(sample: readonly Row[], predicate: (cell: string) => 
   return [...(sample[0] ?? []).keys()].filter(isMatch);
 }
 
+/** `7`, `07.00` and `07-08` could be amounts, so they are times only under a label that says so. */
+function findTimeIndexes(
+  dataRows: readonly Row[],
+  sample: readonly Row[],
+  header: Row | null,
+): number[] {
+  const hourIndexes = findColumnIndexes(sample, (cell) =>
+    /^\d\d?(\.\d\d)?(\s?[-–]\s?[\d.]{1,5})?$/.test(cell),
+  ).filter((index) => TIME_LABEL_PATTERN.test(header?.[index] ?? ''));
+  if (hourIndexes.some((index) => dataRows.some((row) => row[index] === '24'))) {
+    throw new AppError(
+      'ambiguous-columns',
+      'hours are numbered to 24, so they are not start times',
+    );
+  }
+  return [...findColumnIndexes(sample, startsWithTime), ...hourIndexes];
+}
+
 /** A negative UTC offset looks like an interval's end, but takes at most two values in a file. */
-function hasIntervalEnds(sample: readonly Row[], columnIndex: number): boolean {
-  const suffixes = sample.map((row) => INTERVAL_END_PATTERN.exec(row[columnIndex] ?? '')?.[2]);
+function hasIntervalEnds(sample: readonly Row[], columns: TimeColumns): boolean {
+  const suffixes = sample.map(
+    (row) => INTERVAL_END_PATTERN.exec(getTimestampText(row, columns))?.[2],
+  );
   return new Set(suffixes).size > 2;
 }
 
@@ -69,9 +91,10 @@ function selectIntervalStart(candidates: TimeColumns[], sample: readonly Row[]) 
 export function findTimeColumns(
   dataRows: readonly Row[],
   sample: readonly Row[],
+  header: Row | null,
 ): TimeColumns | undefined {
   const dateIndexes = findColumnIndexes(sample, (cell) => findDatePrefix(cell) !== undefined);
-  const timeIndexes = findColumnIndexes(sample, startsWithTime);
+  const timeIndexes = findTimeIndexes(dataRows, sample, header);
 
   const candidates = dateIndexes.flatMap((dateIndex) => {
     const slashOrder = sample.some((row) => row[dateIndex]?.includes('/'))
@@ -79,12 +102,10 @@ export function findTimeColumns(
       : 'day-first';
     const hasOwnTime =
       timeIndexes.length === 0 || sample.some((row) => hasTimeAfterMidnight(row[dateIndex] ?? ''));
-    return (hasOwnTime ? [null] : timeIndexes).map((timeIndex) => ({
-      dateIndex,
-      timeIndex,
-      slashOrder,
-      hasIntervalEnd: hasIntervalEnds(sample, timeIndex ?? dateIndex),
-    }));
+    return (hasOwnTime ? [null] : timeIndexes).map((timeIndex) => {
+      const columns = { dateIndex, timeIndex, slashOrder, hasIntervalEnd: false };
+      return { ...columns, hasIntervalEnd: hasIntervalEnds(sample, columns) };
+    });
   });
   return selectIntervalStart(candidates, sample);
 }

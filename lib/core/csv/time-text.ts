@@ -6,7 +6,7 @@ export interface TimeOfDay {
   hasOffset: boolean;
 }
 
-const CLOCK = '(\\d\\d?)[:.]([0-5]?\\d)(?:[:.]([0-5]\\d(?:\\.\\d+)?))?';
+const CLOCK = '(\\d\\d?)(?:[:.]([0-5]?\\d))?(?:[:.]([0-5]\\d(?:\\.\\d+)?))?';
 const MERIDIEM = '(?:([ap])\\.?m\\.?)?';
 const ZONE = '(z|utc|gmt)?(?:([+-])(\\d\\d?):?(\\d\\d)?)?';
 const TIME_PATTERN = new RegExp(`^[t,]? ?${CLOCK} ?${MERIDIEM} ?${ZONE}$`);
@@ -25,7 +25,7 @@ export function parseTimeOfDay(text: string): TimeOfDay | null {
   const [
     ,
     hours,
-    minutes,
+    minutes = 0,
     seconds = 0,
     meridiem,
     zoneName,

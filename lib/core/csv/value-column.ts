@@ -20,7 +20,7 @@ interface TableHead {
 /** Cyrillic saved in a Windows code page. Such a label could as well mean production. */
 const UNDECODABLE_PATTERN = /[\uFFFD?]{4}/;
 
-function classifyDirection(label: string): 'consumption' | 'excluded' | null {
+export function classifyDirection(label: string): 'consumption' | 'excluded' | null {
   const consumptionAt = label.search(CONSUMPTION_PATTERN);
   const productionAt = label.search(PRODUCTION_PATTERN);
   if (consumptionAt < 0) return productionAt < 0 ? null : 'excluded';
@@ -35,8 +35,10 @@ function classifyByPreamble(preamble: readonly Row[], columnIndex: number): Colu
     cells.filter((cell) => !/\d/.test(cell)).flatMap((cell) => classifyDirection(cell) ?? []);
   const columnDirection = listDirections(preamble.map((row) => row[columnIndex] ?? '')).at(-1);
   if (columnDirection) return columnDirection;
-  // In a title, "export" describes the file and not the direction of the energy.
-  const fileDirections = listDirections(preamble.flat().filter((cell) => !/export/i.test(cell)));
+  // In a title, "export" and "generated" describe the file, not the direction of the energy.
+  const fileDirections = listDirections(
+    preamble.flat().filter((cell) => !/export|generated|генерир/i.test(cell)),
+  );
   return fileDirections.length > 0 && !fileDirections.includes('consumption')
     ? 'excluded'
     : 'quantity';
