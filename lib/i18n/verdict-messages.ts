@@ -14,21 +14,25 @@ export function describeVerdict(
   });
 }
 
-/** What qualifies the leading verdict: the season, the monthly fee and the break-even price. */
-export function listVerdictNotes(
-  localizer: Localizer,
-  { verdict, seasonVerdict, breakEvenCents }: ComparisonReport,
-): string[] {
-  const { t, formatCents } = localizer;
+/** What qualifies the leading verdict: the contract's end, the season, the fee and the break-even. */
+export function listVerdictNotes(localizer: Localizer, report: ComparisonReport): string[] {
+  const { t, formatCents, formatDay } = localizer;
+  const { verdict, seasonVerdict, breakEvenCents, contractEnd } = report;
+  const { outcome, bestAlternative, energyWinner } = seasonVerdict ?? verdict;
   const notes: string[] = [];
-  if (seasonVerdict)
+  if (outcome === 'keep' && contractEnd && bestAlternative) {
+    const name = formatOfferTitle(localizer, bestAlternative.offer);
+    notes.push(t('verdict.afterContract', { date: formatDay(contractEnd), name }));
+  }
+  if (energyWinner) {
+    notes.push(t('verdict.feeNote', { name: formatOfferTitle(localizer, energyWinner.offer) }));
+  }
+  if (seasonVerdict) {
     notes.push(t('verdict.seasonNote', { actual: describeVerdict(localizer, verdict) }));
-  if (verdict.energyWinner)
-    notes.push(
-      t('verdict.feeNote', { name: formatOfferTitle(localizer, verdict.energyWinner.offer) }),
-    );
+  }
   // No fixed price is below zero, so a non-positive break-even says nothing useful.
-  if (breakEvenCents !== null && breakEvenCents > 0)
+  if (breakEvenCents !== null && breakEvenCents > 0) {
     notes.push(t('verdict.breakEven', { price: formatCents(breakEvenCents) }));
+  }
   return notes;
 }

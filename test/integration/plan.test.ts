@@ -72,6 +72,13 @@ test('the whole market ranks every entry without saving any', async () => {
   expect(app.getState().packages).toHaveLength(1);
 });
 
+test("the risk report's best fixed offer is never the user's own old rate", async () => {
+  await app.dispatch(purchasePro());
+  await app.dispatch(savePackage(buildPackage('own', buildFixedTariff(5), { isCurrent: true })));
+  const { report } = await app.dispatch(loadRiskReport());
+  expect(report.fixed.offer.id).toBe('first');
+});
+
 test("a free user's own run does not expose the market's ranking", async () => {
   await app.dispatch(runComparison());
   expect(selectMarketReport(app.getState())).toBeNull();

@@ -3,6 +3,8 @@ import { buildReport } from '@/lib/core/comparison/report';
 import { DEFAULT_SETTINGS } from '@/lib/core/settings';
 import { containsInstant } from '@/lib/core/time/range';
 import { getDayRange } from '@/lib/core/time/tallinn-calendar';
+import { getLocalizer } from '@/lib/i18n/localizer';
+import { listVerdictNotes } from '@/lib/i18n/verdict-messages';
 import { generateSeries } from '@/test/fakes/generated-data';
 import {
   buildConstantSeries,
@@ -75,6 +77,15 @@ describe('the verdict', () => {
       alternatives: [SPOT, buildPackage('fixed', buildFixedTariff(9))],
     });
     expect(verdict).toMatchObject({ outcome: 'no-current', best: { offer: SPOT } });
+  });
+
+  test('a current package that is best but has an end date gets a named successor', () => {
+    const current = buildCurrentPackage({ tariff: buildFixedTariff(5), contractEnd: '2027-02-10' });
+    const [note] = listVerdictNotes(
+      getLocalizer('en'),
+      buildJuneReport({ current, alternatives: [SPOT] }),
+    );
+    expect(note).toMatch(/10.Feb.2027\. Of the other packages, Proovi Elekter “spot”/);
   });
 
   test('a single package is not called the best', () => {

@@ -1,14 +1,10 @@
 import type { Offer, Package } from '@/types/package';
+import type { CalendarDay } from '@/types/time';
 
 import type { PeriodAnalysis } from './analysis';
 import { scaleSpotPrices } from './season';
 import { buildVerdict, getPaybackMonths, type Verdict } from './verdict';
-import {
-  findCheapestSpot,
-  findCheapestWithFees,
-  rankOffers,
-  type BacktestResult,
-} from '../pricing/backtest';
+import { findCheapestSpot, rankOffers, type BacktestResult } from '../pricing/backtest';
 
 export interface RankedResult extends BacktestResult {
   /** 1 for the lowest energy cost. */
@@ -34,6 +30,8 @@ export interface ComparisonReport {
   seasonVerdict: Verdict | null;
   /** A fixed price below this, with VAT, would have beaten spot. */
   breakEvenCents: number | null;
+  /** The current package's, after which keeping it is no longer a choice. */
+  contractEnd: CalendarDay | null;
 }
 
 interface ReportInput {
@@ -90,12 +88,13 @@ export function buildReport(input: ReportInput): ComparisonReport | null {
     verdict,
     seasonVerdict,
     breakEvenCents: cheapestSpot?.effectiveCents ?? null,
+    contractEnd: current?.contractEnd ?? null,
   };
 }
 
 /** Returns the current package and the best alternative, as far as they exist. */
-export function getChartedResults({ results }: ComparisonReport): RankedResult[] {
-  const current = results.find((result) => result.isCurrent);
-  const bestAlternative = findCheapestWithFees(results.filter((result) => !result.isCurrent));
-  return [current, bestAlternative].filter((result) => result !== undefined);
+export function getChartedResults({ results, verdict }: ComparisonReport): RankedResult[] {
+  return [verdict.current, verdict.bestAlternative].flatMap((charted) =>
+    results.filter(({ offer }) => offer === charted?.offer),
+  );
 }

@@ -7,6 +7,8 @@ export interface Verdict {
   /** The cheapest result with monthly fees counted. The current package wins a tie. */
   best: BacktestResult;
   current: BacktestResult | null;
+  /** The cheapest with fees among the results other than the current package. */
+  bestAlternative: BacktestResult | null;
   outcome: 'switch' | 'keep' | 'no-current' | 'single';
   /** What `best` saves against the current package, fees counted. */
   savingEur: number;
@@ -39,6 +41,7 @@ export function buildVerdict(
   return {
     best,
     current: current ?? null,
+    bestAlternative: findCheapestWithFees(results.filter((result) => result !== current)) ?? null,
     outcome: getOutcome(),
     savingEur,
     energyWinner: best.totalEur - energyWinner.totalEur >= MIN_SAVING_EUR ? energyWinner : null,

@@ -2,6 +2,7 @@ import { getLatestYear } from '@/lib/core/comparison/period';
 import { buildRiskReport, getRiskPriceRange } from '@/lib/core/comparison/risk';
 import { buildUsageReport } from '@/lib/core/comparison/usage-report';
 import { assertAllowedByPlan } from '@/lib/core/plan';
+import { isFixedRate } from '@/lib/core/pricing/tariff';
 
 import { createThunk } from '../create-thunk';
 import { loadPriceHistory, type DownloadObserver } from './price-history-thunks';
@@ -26,7 +27,11 @@ export const loadRiskReport = createThunk(
       loadPriceHistory(getRiskPriceRange(range), observer),
     );
     const consumption = await repositories.readings.loadConsumption(range);
-    const offers = [...getState().packages, ...selectCatalogueEntries(getState())];
+    // The user's own fixed rate is not an offer that can still be signed.
+    const signable = getState().packages.filter(
+      (saved) => !(saved.isCurrent && isFixedRate(saved.tariff)),
+    );
+    const offers = [...signable, ...selectCatalogueEntries(getState())];
     return { report: buildRiskReport(consumption, prices, offers, getState().settings), errorCode };
   },
 );
