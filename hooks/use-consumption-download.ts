@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, useState } from 'react';
 
 import { playHaptic } from '@/lib/haptics';
@@ -22,6 +23,13 @@ export function useConsumptionDownload() {
   const [outcome, setOutcome] = useState<DownloadOutcome | null>(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
+
+  // A year takes over a minute, and an automatic screen lock would suspend the download.
+  useEffect(() => {
+    if (!isPending) return;
+    void Promise.allSettled([activateKeepAwakeAsync()]);
+    return () => void Promise.allSettled([deactivateKeepAwake()]);
+  }, [isPending]);
 
   function startDownload(request: DownloadRequest): void {
     runTask(async () => {

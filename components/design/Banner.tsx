@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/design';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsCompact } from '@/hooks/use-is-compact';
 
 import { Button } from './Button';
@@ -26,6 +27,7 @@ interface BannerProps {
 export function Banner({ tone = 'accent', title, message, action }: BannerProps) {
   const isCompact = useIsCompact();
   const isAnnounced = tone !== 'accent';
+  useAnnouncement(isAnnounced ? [title, message].join(' ') : undefined);
   return (
     <Card
       tone={tone}

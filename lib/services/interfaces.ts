@@ -87,12 +87,15 @@ export interface DatePickerProps {
   onClose(): void;
 }
 
+/** A page in the `external` browser stays open while the user switches back to the app. */
+export type BrowserKind = 'in-app' | 'external';
+
 /** User interface that belongs to the operating system. */
 export interface SystemUi {
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
   confirmDestructiveAction(request: ConfirmationRequest): Promise<boolean>;
-  openUrl(url: string): Promise<void>;
+  openUrl(url: string, browser: BrowserKind): Promise<void>;
   openSettings(): Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
 }

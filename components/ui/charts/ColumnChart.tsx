@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Stack, Text } from '@/components/design';
 import { SPACING } from '@/constants/design';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { getAxisScale, getFractionFromTop } from '@/lib/charts/axis-scale';
 
@@ -50,6 +51,9 @@ export function ColumnChart({
   const clampIndex = (index: number) => Math.max(0, Math.min(columns.length - 1, index));
   const selectedIndex = clampIndex(touchedIndex ?? nowIndex ?? initialIndex);
   const readout = columns[selectedIndex]?.getReadout();
+  useAnnouncement(
+    readout && touchedIndex !== null ? `${readout.label}, ${readout.value}` : undefined,
+  );
 
   const selectAtPosition = ({ x }: { x: number }) =>
     setTouchedIndex(clampIndex(Math.floor(x / columnWidth)));

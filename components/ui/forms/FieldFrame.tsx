@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Footnote, Stack, Text } from '@/components/design';
 import { SPACING } from '@/constants/design';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface FieldFrameProps {
   label: string;
@@ -12,6 +13,7 @@ interface FieldFrameProps {
 }
 
 export function FieldFrame({ label, hint, errorMessage, children }: FieldFrameProps) {
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
   return (
     <Stack gap="sm" style={styles.field}>
       <Text variant="label">{label}</Text>

@@ -18,7 +18,8 @@ export function PortalSteps({ route }: { route: 'file' | 'key' }) {
           <Text variant="explanation">{step}</Text>
         </Stack>
       ))}
-      <LinkButton label={t('portal.open')} url={PORTAL_URL} />
+      {/* The secret is shown once, so its page must survive while the client ID is pasted. */}
+      <LinkButton browser="external" label={t('portal.open')} url={PORTAL_URL} />
     </Card>
   );
 }

@@ -28,8 +28,8 @@ export function createDeviceServices(clock: Clock): DeviceServices {
     systemUi: {
       pickFile,
       confirmDestructiveAction,
-      async openUrl(url) {
-        await openBrowserAsync(url);
+      async openUrl(url, browser) {
+        await (browser === 'external' ? Linking.openURL(url) : openBrowserAsync(url));
       },
       openSettings: () => Linking.openSettings(),
       DatePicker: SystemDatePicker,

@@ -73,7 +73,8 @@ export function createEstfeedTransport({
     if (!caller.token || caller.token.expiresAt <= clock.getTime()) {
       caller.token = await requestToken(caller);
     }
-    const headers = { Authorization: `Bearer ${caller.token.value}` };
+    // `no-store` keeps readings out of the system's HTTP cache, which deleting all data does not reach.
+    const headers = { Authorization: `Bearer ${caller.token.value}`, 'Cache-Control': 'no-store' };
     try {
       return await sendRequest(`${estfeedUrl}/${path}`, { query, headers, signal: caller.signal });
     } finally {
