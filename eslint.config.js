@@ -64,6 +64,7 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
+      curly: ['error', 'multi-line'],
       'max-lines': ['error', 300],
       'no-nested-ternary': 'error',
     },

@@ -17,8 +17,9 @@ interface FakeBilling extends Billing {
 /** Keeps its records under keys of its own, which deleting the app's data does not touch. */
 export function createFakeBilling(storage: KeyValueStore): FakeBilling {
   function assertReachable(): void {
-    if (billing.behaviour === 'unreachable')
+    if (billing.behaviour === 'unreachable') {
       throw new AppError('store-unavailable', 'injected fault');
+    }
   }
 
   async function readEntitlement(key: string): Promise<Entitlement> {

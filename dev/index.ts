@@ -17,8 +17,9 @@ async function startEnvironment(): Promise<DevEnvironment> {
   const parameters = host.readParameters();
   const environment = createDevEnvironment(host, parseDevOptions(parameters));
   // If this fails, the app starts all the same and shows the cause.
-  if ('demo' in parameters)
+  if ('demo' in parameters) {
     await Promise.allSettled([environment.store.dispatch(loadSampleHousehold())]);
+  }
   if ('benchmark' in parameters) installPageApi(environment);
   return environment;
 }

@@ -59,7 +59,8 @@ export const loadSampleHousehold = createThunk(async ({ dispatch, getState, serv
   );
   await dispatch(refreshCatalogue());
   const spotEntry = selectCatalogueEntries(getState()).find(({ tariff }) => tariff.type === 'spot');
-  if (spotEntry && selectAlternatives(getState()).length === 0)
+  if (spotEntry && selectAlternatives(getState()).length === 0) {
     await dispatch(saveCatalogueAlternative(spotEntry));
+  }
   await dispatch(updateSettings({ onboardingCompleted: true }));
 });

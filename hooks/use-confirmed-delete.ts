@@ -18,7 +18,8 @@ export function useConfirmedDelete() {
 
   return async ({ title, message, thunk }: DeleteRequest) => {
     const labels = { confirmLabel: t('common.delete'), cancelLabel: t('common.cancel') };
-    if (await systemUi.confirmDestructiveAction({ title, message, ...labels }))
+    if (await systemUi.confirmDestructiveAction({ title, message, ...labels })) {
       await dispatch(thunk);
+    }
   };
 }

@@ -43,8 +43,9 @@ export function useConsumptionDownload() {
       );
       setOutcome(result);
       if (result.kind === 'stored') playHaptic('success');
-      if (result.kind === 'meter-conflict')
+      if (result.kind === 'meter-conflict') {
         navigation.navigate('ImportPreview', { preview: result.preview });
+      }
     });
   }
 

@@ -35,11 +35,12 @@ export function usePackageForm({
   const { reset, getValues } = form;
 
   useEffect(() => {
-    if (pickedEntry)
+    if (pickedEntry) {
       reset(
         { ...getValues(), ...toOfferValues(localizer, pickedEntry) },
         { keepDefaultValues: true },
       );
+    }
   }, [getValues, localizer, pickedEntry, reset]);
 
   function createSaveThunk(fields: PackageFields) {

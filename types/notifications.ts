@@ -11,7 +11,11 @@ export interface Reminder {
 }
 
 export type AlertSkipReason =
-  'insufficient-consumption' | 'insufficient-prices' | 'no-spot-offer' | 'not-deliverable';
+  | 'insufficient-consumption'
+  | 'insufficient-prices'
+  | 'no-spot-offer'
+  | 'not-deliverable'
+  | 'settings-changed';
 
 /** Both prices are per kWh, with VAT, and weighted by the user's load profile. */
 export interface AlertComparison {

@@ -7,6 +7,7 @@ import { ResultCard } from '@/components/ui/compare/ResultCard';
 import { RunSummary } from '@/components/ui/compare/RunSummary';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
 import { RefreshStatus } from '@/components/ui/RefreshStatus';
+import { useCatalogue } from '@/hooks/use-catalogue';
 import { useContentStyle } from '@/hooks/use-content-style';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -14,7 +15,6 @@ import { useTask } from '@/hooks/use-task';
 import { matchesFilter, NO_FILTER } from '@/lib/core/catalogue';
 import { selectMarketReport } from '@/lib/store/selectors/comparison-selectors';
 import { runComparison, runMarketComparison } from '@/lib/store/thunks/comparison-thunks';
-import { refreshCatalogue } from '@/lib/store/thunks/refresh-thunks';
 
 export function MarketScreen() {
   const dispatch = useAppDispatch();
@@ -22,7 +22,7 @@ export function MarketScreen() {
   const { runTask } = useTask();
   const contentStyle = useContentStyle();
   const [filter, setFilter] = useState(NO_FILTER);
-  const { data: catalogue, ...refreshState } = useAppSelector((state) => state.catalogue);
+  const { status } = useCatalogue();
   const report = useAppSelector(selectMarketReport);
   const results = report?.results.filter(({ offer }) => matchesFilter(offer, filter));
 
@@ -38,11 +38,7 @@ export function MarketScreen() {
         renderItem={({ item }) => <ResultCard result={item} source="market" />}
         ListHeaderComponent={
           <Stack>
-            <RefreshStatus
-              fetchedAt={catalogue?.fetchedAt}
-              {...refreshState}
-              onRefresh={() => runTask(() => dispatch(refreshCatalogue()))}
-            />
+            <RefreshStatus {...status} />
             <RunSummary report={report} onRetry={() => runTask(() => dispatch(runComparison()))} />
             {report && (
               <>

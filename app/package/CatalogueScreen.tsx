@@ -4,6 +4,7 @@ import { Footnote, IconButton, SectionTitle, Stack } from '@/components/design';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
 import { CatalogueEntryCard } from '@/components/ui/package/CatalogueEntryCard';
 import { RefreshStatus } from '@/components/ui/RefreshStatus';
+import { useCatalogue } from '@/hooks/use-catalogue';
 import { useContentStyle } from '@/hooks/use-content-style';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -12,7 +13,6 @@ import { groupBySupplier } from '@/lib/core/catalogue';
 import { playHaptic } from '@/lib/haptics';
 import { selectAlternatives } from '@/lib/store/selectors/package-selectors';
 import { saveCatalogueAlternative } from '@/lib/store/thunks/package-thunks';
-import { refreshCatalogue } from '@/lib/store/thunks/refresh-thunks';
 import type { ScreenProps } from '@/types/navigation';
 import type { CatalogueEntry } from '@/types/package';
 
@@ -21,33 +21,24 @@ export function CatalogueScreen({ navigation, route }: ScreenProps<'Catalogue'>)
   const { t } = useLocalizer();
   const contentStyle = useContentStyle();
   const saveTask = useTask();
-  const refreshTask = useTask();
-  const { data: catalogue, isRefreshing, errorCode } = useAppSelector((state) => state.catalogue);
+  const { catalogue, status, isUserRefreshing } = useCatalogue();
   const alternatives = useAppSelector(selectAlternatives);
   const isAdding = route.params.purpose === 'add-alternative';
   const isAdded = (entry: CatalogueEntry) =>
     isAdding && alternatives.some(({ saved }) => saved.catalogueId === entry.id);
-  const startRefresh = () => refreshTask.runTask(() => dispatch(refreshCatalogue()));
 
   function pickEntry(entry: CatalogueEntry): void {
     playHaptic('add');
     // A copy, so that picking the same entry again refills the form.
-    if (!isAdding)
+    if (!isAdding) {
       return navigation.popTo('PackageForm', { pickedEntry: { ...entry } }, { merge: true });
+    }
     saveTask.runTask(async () => {
       await dispatch(saveCatalogueAlternative(entry));
       navigation.popToTop();
     });
   }
 
-  const status = (
-    <RefreshStatus
-      fetchedAt={catalogue?.fetchedAt}
-      isRefreshing={isRefreshing}
-      errorCode={errorCode}
-      onRefresh={startRefresh}
-    />
-  );
   return (
     <StackScreen
       isModal
@@ -58,7 +49,7 @@ export function CatalogueScreen({ navigation, route }: ScreenProps<'Catalogue'>)
           icon="refresh"
           tone="accent"
           label={t('common.refresh')}
-          onPress={startRefresh}
+          onPress={status.onRefresh}
         />
       }
     >
@@ -67,11 +58,11 @@ export function CatalogueScreen({ navigation, route }: ScreenProps<'Catalogue'>)
         initialNumToRender={6}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={contentStyle}
-        refreshing={refreshTask.isPending}
-        onRefresh={startRefresh}
+        refreshing={isUserRefreshing}
+        onRefresh={status.onRefresh}
         ListHeaderComponent={
           <Stack>
-            {status}
+            <RefreshStatus {...status} />
             {catalogue && <Footnote>{t('catalogue.advice')}</Footnote>}
           </Stack>
         }

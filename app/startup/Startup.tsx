@@ -26,7 +26,8 @@ export function Startup() {
     if (isReady) hideSplashScreen();
   }, [isReady]);
 
-  if (errorCode)
+  if (errorCode) {
     return <FailureScreen errorCode={errorCode} onRetry={() => void dispatch(launchApp())} />;
+  }
   return isReady && <RootFlow />;
 }

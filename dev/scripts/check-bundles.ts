@@ -18,11 +18,13 @@ for (const platform of ['ios', 'android'] as const) {
   const bundlePath = `dist/${fileMetadata[platform].bundle}`;
   const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
   // Without this, a change in the path format would make the next check pass for any bundle.
-  if (!sources.includes(KNOWN_SOURCE))
+  if (!sources.includes(KNOWN_SOURCE)) {
     throw new Error(`${bundlePath}.map does not list ${KNOWN_SOURCE}`);
+  }
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
-  if (forbiddenSources.length > 0)
+  if (forbiddenSources.length > 0) {
     throw new Error(`${bundlePath} contains ${forbiddenSources.join(', ')}`);
+  }
 
   const sizeMb = (statSync(bundlePath).size / 1e6).toFixed(2);
   console.log(`${platform}: ${sizeMb} MB, ${sources.length} modules, none from dev/ or test/`);

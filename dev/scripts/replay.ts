@@ -37,8 +37,9 @@ function parseArguments(): { filePath: string; comparison: ComparisonOptions | n
   if (!filePath) throw new Error('FILE is required');
   if (!values.prices) return { filePath, comparison: null };
   if (!values.catalogue) throw new Error('--prices requires --catalogue');
-  if (!/^[1-9]\d{0,2}$/.test(values.months))
+  if (!/^[1-9]\d{0,2}$/.test(values.months)) {
     throw new Error(`--months must be 1 to 999, got "${values.months}"`);
+  }
   return {
     filePath,
     comparison: {

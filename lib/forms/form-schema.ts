@@ -30,8 +30,9 @@ export function createFormSchema<Values, Output>(
       rejectField: (name, message) =>
         context.addIssue({ code: 'custom', path: [String(name)], message }),
       readText(name, maxLength) {
-        if (getText(name).length > maxLength)
+        if (getText(name).length > maxLength) {
           reader.rejectField(name, t('validation.tooLong', { max: maxLength }));
+        }
         return getText(name);
       },
       readRequiredText(name, maxLength) {

@@ -23,8 +23,9 @@ const readInfoPlist = () => readGenerated('ios/Vooluvaht/Info.plist');
 // Prebuild only writes project files from Expo's template, so it needs neither platform's SDK.
 beforeAll(() => {
   projectDirectory = mkdtempSync(path.join(tmpdir(), 'vooluvaht-prebuild-'));
-  for (const file of PROJECT_FILES)
+  for (const file of PROJECT_FILES) {
     cpSync(file, path.join(projectDirectory, file), { recursive: true });
+  }
   symlinkSync(
     path.resolve('node_modules'),
     path.join(projectDirectory, 'node_modules'),

@@ -1,4 +1,5 @@
 import { DEFAULT_SETTINGS } from '@/lib/core/settings';
+import { resumeApp } from '@/lib/store/thunks/lifecycle-thunks';
 import { savePackage } from '@/lib/store/thunks/package-thunks';
 import { acceptRestoredSettings } from '@/lib/store/thunks/settings-thunks';
 import { buildCurrentPackage } from '@/test/support/builders';
@@ -52,6 +53,18 @@ test.each(['{"prices":[', '{"fetchedAt":1e99,"prices":[]}'])(
     expect(JSON.parse(await app.keyValueStore.getItem('price-cache')).prices).toHaveLength(2 * 96);
   },
 );
+
+test('after an offline launch, the catalogue loads on return to the app', async () => {
+  const services = await createTestServices();
+  services.catalogueSource.fault = 'network';
+  const app = await launchTestApp(services);
+  services.catalogueSource.fault = null;
+  await app.dispatch(resumeApp());
+  expect(app.getState().catalogue).toMatchObject({
+    errorCode: null,
+    data: { entries: { length: 8 } },
+  });
+});
 
 test('a database from a newer version is refused and left untouched', async () => {
   const { services, sqlite } = await createTestApp();

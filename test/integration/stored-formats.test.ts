@@ -22,8 +22,9 @@ describe.each(readdirSync(FORMATS_DIRECTORY))('storage format %s', (version) => 
     for (const [storeName, items] of Object.entries(
       JSON.parse(readFixture('key-value-stores.json')),
     )) {
-      for (const [key, value] of Object.entries(items))
+      for (const [key, value] of Object.entries(items)) {
         await services[storeName].setItem(key, value);
+      }
     }
     store = createAppStore(services);
     await store.dispatch(initializeStore());

@@ -42,7 +42,8 @@ test('the production entry goes from onboarding to a result on native components
     'Choose a CSV file',
     'Confirm import',
     'Run',
-  ])
+  ]) {
     await pressButton(name);
+  }
   expect(await screen.findByTestId('result-card', {}, WAIT_OPTIONS)).toHaveTextContent(/€90\.00/);
 }, 300_000);

@@ -46,8 +46,9 @@ export async function startEstfeedServer(clock) {
 
   function sendMeteringData({ query }, response) {
     const [from, to] = [query.startDateTime, query.endDateTime].map(Date.parse);
-    if (to - from > 31 * DAY_MS || query.resolution !== 'one_hour')
+    if (to - from > 31 * DAY_MS || query.resolution !== 'one_hour') {
       return rejectRequest(response, 400);
+    }
     if (estfeed.interceptData(response, estfeed.listRequests('/metering-data').length)) return;
     // The end bound is served inclusively, which is the less convenient of the two reported behaviours.
     const hourStarts = Array.from(
@@ -72,8 +73,9 @@ export async function startEstfeedServer(clock) {
 
   const server = await startLoopbackServer((request, response) => {
     if (request.path === '/token') return sendToken(request, response);
-    if (!(tokenExpiries.get(request.headers.authorization) > clock.getTime()))
+    if (!(tokenExpiries.get(request.headers.authorization) > clock.getTime())) {
       return rejectRequest(response, 401);
+    }
     if (clock.getTime() - lastRequestAt < 5000) return rejectRequest(response, 429);
     lastRequestAt = clock.getTime();
     if (request.path === '/metering-point-eics') return sendJson(response, estfeed.meteringPoints);

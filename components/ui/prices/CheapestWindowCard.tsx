@@ -28,8 +28,9 @@ function describeWindow(
   );
   const sentences = [t('cheapest.average', { price: formatCents(window.averageCents) })];
   if (window.startsNow) sentences.push(t('cheapest.startNow'));
-  else if (window.savingCents !== null)
+  else if (window.savingCents !== null) {
     sentences.push(t('cheapest.saving', { price: formatCents(window.savingCents) }));
+  }
   return { title: `${day} ${formatTimeRange(window)}`, message: sentences.join(' ') };
 }
 

@@ -28,8 +28,9 @@ export function validateCustomPeriod(
   dataRange: TimeRange,
 ): { code: PeriodErrorCode; field: 'firstDay' | 'lastDay' } | null {
   if (firstDay >= lastDay) return { code: 'period-reversed', field: 'lastDay' };
-  if (firstDay < getCalendarDay(dataRange.from))
+  if (firstDay < getCalendarDay(dataRange.from)) {
     return { code: 'period-outside-data', field: 'firstDay' };
+  }
   if (lastDay > getLastDay(dataRange)) return { code: 'period-outside-data', field: 'lastDay' };
   const isTooLong = lastDay >= addCalendarMonths(firstDay, MAX_CUSTOM_PERIOD_MONTHS);
   return isTooLong ? { code: 'period-too-long', field: 'lastDay' } : null;
@@ -44,8 +45,9 @@ export function getPeriodRange(period: Period, dataRange: TimeRange): TimeRange 
 export function assertValidPeriod(period: Period, dataRange: TimeRange): void {
   if (period.kind === 'recent') return;
   const error = validateCustomPeriod(period, dataRange);
-  if (error)
+  if (error) {
     throw new AppError(error.code, `firstDay ${period.firstDay}, lastDay ${period.lastDay}`);
+  }
 }
 
 /** Returns the newest 12 months of `dataRange`, or all of it when it is shorter. */

@@ -1,8 +1,8 @@
 import { AppError } from '../errors';
-import { MINUTES_PER_HOUR } from '../time/range';
 import type { Reading, TableReadings } from './readings';
 import type { Table } from './table';
 import { getTimestampText } from './time-columns';
+import { MINUTES_PER_HOUR } from '../time/range';
 
 const SHORTEST_DAY_MINUTES = 23 * MINUTES_PER_HOUR;
 /** Of this many intact fractions, about ten would start with a zero. */

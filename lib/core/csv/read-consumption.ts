@@ -49,8 +49,9 @@ export function parseConsumptionCsv(text: string, now: Instant = Infinity): Pars
   const { readings, skippedRows } = tableReadings;
   assertPlausibleReadings(table, tableReadings);
   const series = sumIntoHours(tableReadings);
-  if (!series)
+  if (!series) {
     throw new AppError('no-readings', `${readings.length} readings form no complete hour`);
+  }
   return { series, meterEic: table.meterEic, rowCount: readings.length, skippedRows };
 }
 

@@ -62,8 +62,9 @@ function removeDuplicates(table: Table, readings: Reading[], skippedRows: Skippe
   );
   return readings.filter((reading, index) => {
     const isSuperseded = readings[index + 1]?.startMinutes === reading.startMinutes;
-    if (isSuperseded && !isTotal(reading))
+    if (isSuperseded && !isTotal(reading)) {
       skippedRows.push({ lineNumber: reading.lineNumber, reason: 'duplicate-time' });
+    }
     return !isSuperseded;
   });
 }

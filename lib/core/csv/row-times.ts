@@ -43,8 +43,9 @@ function isNewestFirst(times: Int32Array): boolean {
   let previous = INVALID_TIME;
   times.forEach((time) => {
     if (time <= INVALID_TIME) return;
-    if (previous !== INVALID_TIME && time !== previous)
+    if (previous !== INVALID_TIME && time !== previous) {
       descendingBalance += time < previous ? 1 : -1;
+    }
     previous = time;
   });
   return descendingBalance > 0;

@@ -55,8 +55,9 @@ function classifyColumn({ preamble, header, sample }: TableHead, columnIndex: nu
 
   const direction = classifyDirection(label);
   if (direction) return direction;
-  if (header && (!QUANTITY_PATTERN.test(label) || UNDECODABLE_PATTERN.test(label)))
+  if (header && (!QUANTITY_PATTERN.test(label) || UNDECODABLE_PATTERN.test(label))) {
     return 'unrecognized';
+  }
   return classifyByPreamble(preamble, columnIndex);
 }
 

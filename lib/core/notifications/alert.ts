@@ -4,6 +4,7 @@ import type { HourlySeries, Instant, TimeRange } from '@/types/time';
 
 import { isAllowedByPlan } from '../plan';
 import { backtestOffer, findCheapestSpot } from '../pricing/backtest';
+import { isSameSchedule } from '../pricing/day-schedule';
 import { buildLoadProfile } from '../pricing/load-profile';
 import { isFixedRate, isSameTariff } from '../pricing/tariff';
 import { summarizeUsage } from '../pricing/usage';
@@ -52,6 +53,11 @@ export function isEvaluationDue(state: AlertState | null, now: Instant): boolean
 export function shouldRearmAlert(previous: Package, next: PackageDraft): boolean {
   const isOtherEntry = next.catalogueId !== null && next.catalogueId !== previous.catalogueId;
   return previous.id !== next.id || isOtherEntry || !isSameTariff(previous.tariff, next.tariff);
+}
+
+export function haveAlertSettingsChanged(before: Settings, after: Settings): boolean {
+  const fields = ['vatPct', 'alertThresholdPct', 'alertMinDiffCents'] as const;
+  return !isSameSchedule(before, after) || fields.some((field) => before[field] !== after[field]);
 }
 
 function projectConsumption(consumption: HourlySeries, { from, to }: TimeRange): HourlySeries {

@@ -111,8 +111,9 @@ function parseEntry(record: unknown): CatalogueEntry | null {
 /** Leaves out invalid entries and repeated ids. Throws when no valid entry remains. */
 export function parseCatalogue(json: unknown): Catalogue {
   const file = fileSchema.safeParse(json);
-  if (!file.success)
+  if (!file.success) {
     throw new AppError('invalid-response', 'catalogue matches no known file shape');
+  }
   const entries = file.data.entries
     .flatMap((record) => parseEntry(record) ?? [])
     .filter((entry, index, all) => all.findIndex(({ id }) => id === entry.id) === index);

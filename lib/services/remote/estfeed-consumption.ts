@@ -98,8 +98,9 @@ export function createConsumptionClient(
     const meterData = parseJsonResponse(response, meteringDataSchema).find(
       (data) => data.meteringPointEic === eic,
     );
-    if (meterData?.error)
+    if (meterData?.error) {
       throw new AppError('service-error', 'metering-data reports an error for the meter');
+    }
 
     const series = createSeries(window);
     for (const { periodStart, consumptionKwh } of meterData?.accountingIntervals ?? []) {
@@ -117,8 +118,9 @@ export function createConsumptionClient(
       const meters = allMeters.filter(({ eic }) => meterEic === undefined || eic === meterEic);
       if (meters.length > 1) return { kind: 'meter-choice', meters };
       const [meter] = meters;
-      if (!meter)
+      if (!meter) {
         throw new AppError('no-meter', 'key has no matching electricity meter in the range');
+      }
 
       const windows: HourlySeries[] = [];
       for (const range of splitRange(getAccessibleRange(meter, { from, to }), WINDOW_DURATION_MS)) {

@@ -48,8 +48,9 @@ export function createHttpClient(
 
   return async (url, { query, signal, ...init } = {}) => {
     const { origin } = new URL(url);
-    if (!allowedOrigins.has(origin))
+    if (!allowedOrigins.has(origin)) {
       throw new AppError('unexpected', `origin ${origin} is not allowed`);
+    }
     throwIfAborted(signal);
 
     const controller = new AbortController();

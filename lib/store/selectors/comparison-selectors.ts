@@ -36,8 +36,9 @@ export const selectReport = createSelector(
 export const selectMarketReport = createSelector(
   [selectReportInput, selectIsPro],
   (input, isPro) => {
-    if (!input?.catalogueOffers.length || !isAllowedByPlan({ feature: 'market' }, isPro))
+    if (!input?.catalogueOffers.length || !isAllowedByPlan({ feature: 'market' }, isPro)) {
       return null;
+    }
     return buildReport({ ...input, alternatives: input.catalogueOffers });
   },
 );

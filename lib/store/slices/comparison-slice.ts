@@ -52,8 +52,9 @@ export const comparisonSlice = createSlice({
         state.run = null;
       })
       .addCase(setSettings, (state, { payload: settings }) => {
-        if (!isAllowedByPlan({ feature: 'period', period: state.period }, settings.proUnlocked))
+        if (!isAllowedByPlan({ feature: 'period', period: state.period }, settings.proUnlocked)) {
           return initialState;
+        }
         if (state.run && !isSameSchedule(state.run.schedule, settings)) state.run = null;
         return state;
       }),

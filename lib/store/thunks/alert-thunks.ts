@@ -9,7 +9,7 @@ import { buildAlertMessage } from '@/lib/i18n/notification-messages';
 import type { AlertCheck, AlertComparison, AlertState } from '@/types/notifications';
 import type { HourlySeries } from '@/types/time';
 
-import { createSingleFlightThunk, type ThunkContext } from '../create-thunk';
+import { createSingleFlightThunk, createThunk, type ThunkContext } from '../create-thunk';
 import { loadPriceHistory } from './price-history-thunks';
 import { selectLocalizer } from '../selectors/app-selectors';
 import { selectDataRange } from '../selectors/import-selectors';
@@ -39,8 +39,9 @@ async function evaluateAndRecord(context: ThunkContext, prices: HourlySeries): P
   const current = selectCurrentPackage(state);
   const previous = await repositories.alerts.loadAlertState();
   const now = services.clock.getTime();
-  if (!current || !isAlertActive(current, state.settings) || !isEvaluationDue(previous, now))
+  if (!current || !isAlertActive(current, state.settings) || !isEvaluationDue(previous, now)) {
     return;
+  }
 
   const dataRange = selectDataRange(state);
   const consumption =
@@ -88,3 +89,18 @@ export const checkAlert = createSingleFlightThunk(async (context) => {
   const { prices } = await context.dispatch(loadPriceHistory(getAlertWindow(now)));
   await context.runWrite(() => evaluateAndRecord(context, prices));
 });
+
+/** Withdraws figures that were computed with other settings. An alert that has fired stays spent. */
+export const invalidateAlertCheck = createThunk(({ dispatch, getState, repositories, runWrite }) =>
+  runWrite(async () => {
+    const previous = getState().notifications.alert;
+    if (!previous) return;
+    const alertState: AlertState = {
+      ...previous,
+      lastEvaluatedAt: null,
+      lastCheck: { outcome: 'skipped', reason: 'settings-changed' },
+    };
+    await repositories.alerts.saveAlertState(alertState);
+    dispatch(setAlertState(alertState));
+  }),
+);

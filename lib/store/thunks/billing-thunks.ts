@@ -34,8 +34,9 @@ export const purchasePro = createSingleFlightThunk(async ({ dispatch, services }
 export const restorePurchase = createSingleFlightThunk(async ({ dispatch, services }) => {
   const entitlement = await services.billing.restore();
   await dispatch(applyEntitlement(entitlement));
-  if (entitlement === 'not-owned')
+  if (entitlement === 'not-owned') {
     throw new AppError('purchase-not-found', 'restore returned not-owned');
+  }
   await dispatch(syncNotifications());
   return true;
 });

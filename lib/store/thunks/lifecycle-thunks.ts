@@ -5,7 +5,7 @@ import { createSingleFlightThunk, createThunk, type AppThunk } from '../create-t
 import { createDataScope, type Runtime } from '../runtime';
 import { checkAlert } from './alert-thunks';
 import { refreshEntitlement } from './billing-thunks';
-import { refreshCatalogue, refreshPrices } from './refresh-thunks';
+import { refreshCatalogue, refreshPrices, retryFailedCatalogue } from './refresh-thunks';
 import { reconcileReminders } from './reminder-thunks';
 import { failStartup, setNow } from '../slices/app-slice';
 import { resetState, type StoredState } from '../slices/reset-state';
@@ -81,7 +81,10 @@ export const advanceClock = createThunk(async ({ dispatch, services }) => {
 });
 
 export const resumeApp = createThunk(async ({ dispatch }) => {
-  await Promise.allSettled([dispatch(advanceClock()), dispatch(checkAlert())]);
+  await Promise.allSettled([
+    dispatch(advanceClock()),
+    dispatch(retryFailedCatalogue()).then(() => dispatch(checkAlert())),
+  ]);
 });
 
 /** The background task's handler. It may be the first thing that runs in the process. */

@@ -3,7 +3,7 @@ import { mergePrices } from '@/lib/core/prices/history';
 import { addDays } from '@/lib/core/time/calendar-day';
 import { getCalendarDay, getDayRange } from '@/lib/core/time/tallinn-calendar';
 
-import { createSingleFlightThunk } from '../create-thunk';
+import { createSingleFlightThunk, createThunk } from '../create-thunk';
 import { catalogueSlice, pricesSlice } from '../slices/refreshable-slices';
 
 export const refreshPrices = createSingleFlightThunk(
@@ -39,3 +39,8 @@ export const refreshCatalogue = createSingleFlightThunk(
     }
   },
 );
+
+/** A failure at launch must not outlast the connection's return. */
+export const retryFailedCatalogue = createThunk(async ({ dispatch, getState }) => {
+  if (getState().catalogue.errorCode) await dispatch(refreshCatalogue());
+});

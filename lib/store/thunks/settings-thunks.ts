@@ -1,8 +1,10 @@
 import { AppError } from '@/lib/core/errors';
+import { haveAlertSettingsChanged } from '@/lib/core/notifications/alert';
 import { assertAllowedByPlan } from '@/lib/core/plan';
 import { hasValidDayHours, settingsSchema, type Settings } from '@/lib/core/settings';
 
 import { createThunk } from '../create-thunk';
+import { invalidateAlertCheck } from './alert-thunks';
 import { reconcileReminders, syncNotifications } from './reminder-thunks';
 import { selectIsPro } from '../selectors/app-selectors';
 import { dismissSettingsNotice } from '../slices/app-slice';
@@ -29,7 +31,11 @@ export const persistSettings = createThunk(
 export const updateSettings = createThunk(
   async ({ dispatch, getState }, change: SettingsChange) => {
     if (change.alertsEnabled) assertAllowedByPlan({ feature: 'alerts' }, selectIsPro(getState()));
+    const before = getState().settings;
     await dispatch(persistSettings(change));
+    if (haveAlertSettingsChanged(before, getState().settings)) {
+      await dispatch(invalidateAlertCheck());
+    }
     if (change.alertsEnabled) await dispatch(syncNotifications());
     if (change.language) await dispatch(reconcileReminders());
   },

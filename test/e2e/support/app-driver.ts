@@ -113,8 +113,9 @@ export class AppDriver {
 
   async fillDate(key: MessageKey, day: string): Promise<void> {
     const input = this.root.getByLabel(this.t(key), { exact: true });
-    if (!(await input.isVisible()))
+    if (!(await input.isVisible())) {
       await this.root.getByRole('button', { name: this.t(key) }).click();
+    }
     await input.fill(day);
   }
 

@@ -9,8 +9,9 @@ export function findTextFaults() {
     if (
       element.scrollWidth > element.clientWidth + 1 ||
       element.scrollHeight > element.clientHeight + 4
-    )
+    ) {
       faults.push(`clipped: ${node.data}`);
+    }
 
     for (const { 0: word, index } of node.data.matchAll(/[\p{L}\d]+/gu)) {
       const range = new Range();
@@ -18,8 +19,9 @@ export function findTextFaults() {
       range.setEnd(node, index + word.length);
       const rectangles = [...range.getClientRects()].filter(({ width }) => width > 0);
       if (new Set(rectangles.map(({ top }) => top)).size > 1) faults.push(`broken: ${word}`);
-      if (rectangles.some(({ left, right }) => left < 0 || right > innerWidth))
+      if (rectangles.some(({ left, right }) => left < 0 || right > innerWidth)) {
         faults.push(`off screen: ${word}`);
+      }
     }
   }
   return faults;
