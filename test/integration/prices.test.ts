@@ -37,6 +37,15 @@ describe('live prices', () => {
     expect(getLivePrices(app).today.minCents).toBeCloseTo(12.4, 8);
   });
 
+  test('fresh prices are shown, with an error, when they cannot be cached', async () => {
+    const app = await launchWithPrices(() => 0);
+    app.gridOperator.getPrice = () => 100;
+    jest.spyOn(app.keyValueStore, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+    await app.dispatch(refreshPrices());
+    expect(getLivePrices(app).today.minCents).toBeCloseTo(12.4, 8);
+    expect(app.getState().prices.errorCode).toBe('storage');
+  });
+
   test('a short response erases nothing', async () => {
     const app = await createTestApp();
     const before = getLivePrices(app);

@@ -53,6 +53,9 @@ function classifyColumn({ preamble, header, sample }: TableHead, columnIndex: nu
   if (!isNumeric || (cells.length === 0 && label === '')) return 'excluded';
   if (OTHER_MEASURE_PATTERN.test(label)) return 'excluded';
 
+  // An anonymised export has `N/A` for its label, which says as little as having no header.
+  if (/^n\/a$/i.test(label)) return classifyByPreamble(preamble, columnIndex);
+
   const direction = classifyDirection(label);
   if (direction) return direction;
   if (header && (!QUANTITY_PATTERN.test(label) || UNDECODABLE_PATTERN.test(label))) {

@@ -16,9 +16,10 @@ export const refreshPrices = createSingleFlightThunk(
       const fetched = await services.gridOperator.getPrices(range.from, range.to);
       const prices = mergePrices(getState().prices.data?.prices ?? [], fetched, range);
       const cache = { prices, fetchedAt: services.clock.getTime() };
-      // Shown before it is cached, so that a full disk does not hide today's prices.
-      dispatch(actions.completeRefresh(cache));
-      await runWrite(() => documents.priceCache.save(cache));
+      // Shown even when caching fails, so that a full disk does not hide today's prices.
+      await runWrite(() => documents.priceCache.save(cache)).finally(() =>
+        dispatch(actions.completeRefresh(cache)),
+      );
     } catch (error) {
       dispatch(actions.failRefresh(getErrorCode(error)));
     }
