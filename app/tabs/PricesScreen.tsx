@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useEffect, useState } from 'react';
 
 import { IconButton } from '@/components/design';
 import { ScrollBody } from '@/components/ui/layout/ScrollBody';
@@ -12,8 +13,11 @@ import { useTask } from '@/hooks/use-task';
 import type { PriceResolution } from '@/lib/core/prices/day-prices';
 import { selectLivePrices } from '@/lib/store/selectors/price-selectors';
 import { refreshPrices } from '@/lib/store/thunks/refresh-thunks';
+import type { TabParamList } from '@/types/navigation';
 
-export function PricesScreen() {
+const PRELOAD_DELAY_MS = 500;
+
+export function PricesScreen({ navigation }: BottomTabScreenProps<TabParamList, 'Prices'>) {
   const dispatch = useAppDispatch();
   const { t } = useLocalizer();
   const { runTask, isPending } = useTask();
@@ -21,6 +25,15 @@ export function PricesScreen() {
   const { data: cache, isRefreshing, errorCode } = useAppSelector((state) => state.prices);
   const { today, tomorrow } = useAppSelector((state) => selectLivePrices(state, resolution));
   const startRefresh = () => runTask(() => dispatch(refreshPrices()));
+
+  // Compare has the most code to load, so it is mounted while the user reads the price.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => navigation.isFocused() && navigation.preload('Compare'),
+      PRELOAD_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [navigation]);
 
   return (
     <TabScreen

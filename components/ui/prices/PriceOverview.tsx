@@ -16,6 +16,7 @@ import { DayPriceChart } from './DayPriceChart';
 import { PriceHero } from './PriceHero';
 import { PriceStrip } from './PriceStrip';
 import { TitledCard } from '../cards/TitledCard';
+import { DeferredContent } from '../layout/DeferredContent';
 
 interface PriceOverviewProps {
   today: DayPrices;
@@ -58,26 +59,28 @@ export function PriceOverview({
         selected={resolution}
         onSelect={onChangeResolution}
       />
-      {tomorrow ? (
-        <TitledCard title={t('prices.tomorrow')} caption={formatDay(tomorrow.day)}>
-          <PriceStrip prices={tomorrow} />
-          <DayPriceChart prices={tomorrow} />
-        </TitledCard>
-      ) : (
+      <DeferredContent>
+        {tomorrow ? (
+          <TitledCard title={t('prices.tomorrow')} caption={formatDay(tomorrow.day)}>
+            <PriceStrip prices={tomorrow} />
+            <DayPriceChart prices={tomorrow} />
+          </TitledCard>
+        ) : (
+          <Row
+            icon="calendar"
+            tone="muted"
+            title={t('prices.tomorrowUnpublished')}
+            subtitle={t('prices.tomorrowHint')}
+          />
+        )}
+        <CheapestWindowCard slots={[...today.slots, ...(tomorrow?.slots ?? [])]} />
         <Row
-          icon="calendar"
-          tone="muted"
-          title={t('prices.tomorrowUnpublished')}
-          subtitle={t('prices.tomorrowHint')}
+          icon="list"
+          title={t('prices.list')}
+          onPress={() => navigation.navigate('PriceList', { resolution })}
         />
-      )}
-      <CheapestWindowCard slots={[...today.slots, ...(tomorrow?.slots ?? [])]} />
-      <Row
-        icon="list"
-        title={t('prices.list')}
-        onPress={() => navigation.navigate('PriceList', { resolution })}
-      />
-      <Footnote>{t('prices.footnote')}</Footnote>
+        <Footnote>{t('prices.footnote')}</Footnote>
+      </DeferredContent>
     </>
   );
 }
