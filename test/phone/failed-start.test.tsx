@@ -1,20 +1,44 @@
 import { render, screen } from '@testing-library/react-native';
+import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
+import { App } from '@/app/App';
+import { createAppStore } from '@/lib/store/create-store';
 import { createTestServices } from '@/test/support/test-app';
 
-import { startProductionEntry } from './support/production-entry';
+jest.setTimeout(300_000);
 
-test('a failed migration leaves the splash screen for an error screen', async () => {
-  const services = await createTestServices();
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  hideSplashScreen.mockClear();
+  useFonts.mockImplementation(() => [true, null]);
+});
+
+async function expectSplashReplacedBy(text) {
+  render(<App services={services} store={createAppStore(services)} />);
+  expect(await screen.findByText(text, {}, { timeout: 30_000 })).toBeOnTheScreen();
+  expect(hideSplashScreen).toHaveBeenCalled();
+}
+
+test('a failed migration leads to the error screen', async () => {
   services.sqlite.beforeStatement = async (sql) => {
     if (sql.includes('CREATE TABLE')) throw new Error('SQLITE_FULL');
   };
-  const { Root } = await startProductionEntry(services);
+  await expectSplashReplacedBy(/Your data could not be opened/);
+});
 
-  render(<Root />);
-  expect(
-    await screen.findByText(/Your data could not be opened/, {}, { timeout: 30_000 }),
-  ).toBeOnTheScreen();
-  expect(hideSplashScreen).toHaveBeenCalled();
-}, 300_000);
+test('a font that fails to load does not block onboarding', async () => {
+  useFonts.mockImplementation(() => [false, new Error('injected')]);
+  await expectSplashReplacedBy('Continue');
+});
+
+test('a render error leads to the error screen', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  useFonts.mockImplementation(() => {
+    throw new Error('injected');
+  });
+  await expectSplashReplacedBy(/An unexpected error occurred/);
+  consoleError.mockRestore();
+});
