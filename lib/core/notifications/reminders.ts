@@ -5,7 +5,7 @@ import type { CalendarDay, Instant } from '@/types/time';
 import { addDays, countDaysBetween } from '../time/calendar-day';
 import { getInstantAt } from '../time/tallinn-calendar';
 
-export const REMINDER_OFFSET_DAYS = [30, 7] as const;
+const REMINDER_OFFSET_DAYS = [30, 7] as const;
 const REMINDER_HOUR = 9;
 /** Elering requires a new supplier's contract to be signed this long before it starts. */
 const SIGNING_NOTICE_DAYS = 14;
@@ -17,7 +17,7 @@ interface ContractStatus {
 }
 
 /** The id depends only on the offset, so scheduling again replaces a reminder and never doubles it. */
-export function getReminderNotificationId(offsetDays: Reminder['offsetDays']): string {
+function getReminderNotificationId(offsetDays: Reminder['offsetDays']): string {
   return `contract-reminder-${offsetDays}`;
 }
 
@@ -54,5 +54,17 @@ export function planReminders(
       fireAt,
       status: fireAt > now ? upcomingStatus : 'past',
     };
+  });
+}
+
+/** An unchanged reminder that has just fallen due is not obsolete: Android may deliver it late. */
+export function listObsoleteReminderIds(
+  previous: readonly Reminder[],
+  planned: readonly Reminder[],
+): string[] {
+  return REMINDER_OFFSET_DAYS.map(getReminderNotificationId).filter((id) => {
+    const before = previous.find(({ notificationId }) => notificationId === id);
+    const after = planned.find(({ notificationId }) => notificationId === id);
+    return !after || after.fireAt !== before?.fireAt || after.status === 'not-deliverable';
   });
 }

@@ -1,8 +1,4 @@
-import {
-  getReminderNotificationId,
-  planReminders,
-  REMINDER_OFFSET_DAYS,
-} from '@/lib/core/notifications/reminders';
+import { listObsoleteReminderIds, planReminders } from '@/lib/core/notifications/reminders';
 import { buildReminderMessage } from '@/lib/i18n/notification-messages';
 import type { Reminder } from '@/types/notifications';
 
@@ -39,15 +35,7 @@ export const reconcileReminders = createThunk((context) =>
       services.clock.getTime(),
     );
 
-    for (const offsetDays of REMINDER_OFFSET_DAYS) {
-      const [before, after] = [previous, planned].map((list) =>
-        list.find((item) => item.offsetDays === offsetDays),
-      );
-      // An unchanged reminder that has just fallen due is left alone: Android may deliver it late.
-      if (!after || after.fireAt !== before?.fireAt || after.status === 'not-deliverable') {
-        await services.notifier.cancel(getReminderNotificationId(offsetDays));
-      }
-    }
+    for (const id of listObsoleteReminderIds(previous, planned)) await services.notifier.cancel(id);
     const reminders = await Promise.all(
       planned.map((reminder) => scheduleReminder(context, reminder)),
     );
