@@ -35,7 +35,7 @@ export function PackageCard({ offer }: { offer: Offer }) {
           {describeTariff(localizer, tariff, vatPct)}
         </Text>
         <Text variant="caption" tone="onFill">
-          {localizer.t('tariff.withVat')} · {describeTerms(localizer, offer, vatPct)}
+          {`${localizer.t('tariff.withVat')}\n${describeTerms(localizer, offer, vatPct)}`}
         </Text>
       </Stack>
     </GradientCard>
