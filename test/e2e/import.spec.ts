@@ -104,6 +104,9 @@ test('swiping an import reveals a delete tile, which asks and names the file', a
   await app.openApp('demo');
   await app.openImport();
   const deleteButton = app.root.getByRole('button', { name: 'Delete sample-household.csv' });
+  // The row learns its width from a layout event, which arrives a frame and a timer after it appears.
+  await deleteButton.hover();
+  await page.clock.runFor(100);
   const { x, y } = await deleteButton.boundingBox();
   await page.mouse.move(x - 20, y + 20);
   await page.mouse.down();
