@@ -1,7 +1,7 @@
 import { getDayRange } from '@/lib/core/time/tallinn-calendar';
 import { createAppStore } from '@/lib/store/create-store';
 import { selectLivePrices } from '@/lib/store/selectors/price-selectors';
-import { initializeStore, resumeApp } from '@/lib/store/thunks/lifecycle-thunks';
+import { initializeStore, launchApp, resumeApp } from '@/lib/store/thunks/lifecycle-thunks';
 import { loadPriceHistory } from '@/lib/store/thunks/price-history-thunks';
 import { refreshPrices } from '@/lib/store/thunks/refresh-thunks';
 import { createTestApp, createTestServices, launchTestApp } from '@/test/support/test-app';
@@ -61,6 +61,13 @@ describe('live prices', () => {
     app.clock.setTime('2027-01-14T00:01+02:00');
     await app.dispatch(resumeApp());
     expect(getLivePrices(app)).toEqual({ today: tomorrow, tomorrow: null });
+  });
+
+  test('a launch in a process that started the day before shows the new day', async () => {
+    const app = await createTestApp();
+    app.clock.setTime('2027-01-14T08:00+02:00');
+    await app.dispatch(launchApp());
+    expect(getLivePrices(app).today?.day).toBe('2027-01-14');
   });
 
   test("yesterday's cache is never shown as today", async () => {

@@ -60,6 +60,11 @@ export const initializeStore = createSingleFlightThunk(async (context) => {
   }
 });
 
+export const advanceClock = createThunk(async ({ dispatch, services }) => {
+  dispatch(setNow(services.clock.getTime()));
+  await Promise.allSettled([dispatch(refreshPrices()), dispatch(reconcileReminders())]);
+});
+
 /** Each step reports its own failure in its slice, or is retried at the next launch. */
 export const launchApp = createThunk(async ({ dispatch, getState }) => {
   await dispatch(initializeStore());
@@ -69,15 +74,10 @@ export const launchApp = createThunk(async ({ dispatch, getState }) => {
     dispatch(refreshCatalogue()),
   ]);
   await Promise.allSettled([
-    dispatch(refreshPrices()),
-    dispatch(reconcileReminders()),
+    // The store may have been loaded long ago, by the background task of the same process.
+    dispatch(advanceClock()),
     alertInputs.then(() => dispatch(checkAlert())),
   ]);
-});
-
-export const advanceClock = createThunk(async ({ dispatch, services }) => {
-  dispatch(setNow(services.clock.getTime()));
-  await Promise.allSettled([dispatch(refreshPrices()), dispatch(reconcileReminders())]);
 });
 
 export const resumeApp = createThunk(async ({ dispatch }) => {
