@@ -2,7 +2,9 @@ import { TEST_KEY } from '@/dev/test-key';
 import { getDayRange } from '@/lib/core/time/tallinn-calendar';
 import { replaceApiKey } from '@/lib/store/thunks/api-key-thunks';
 import { downloadConsumption } from '@/lib/store/thunks/download-thunks';
+import { confirmImport } from '@/lib/store/thunks/import-thunks';
 import { buildConstantSeries } from '@/test/support/builders';
+import { toEleringCsv } from '@/test/support/consumption-csv';
 import { buildMeteringPoint, startEstfeedServer } from '@/test/support/estfeed-server';
 import { connectRemoteServices } from '@/test/support/loopback-server';
 import { createTestApp } from '@/test/support/test-app';
@@ -93,6 +95,13 @@ test("another meter's readings wait for the user's decision", async () => {
   await app.importSeries(buildConstantSeries('2026-06-01', '2026-06-01', 1), '38ZEE-00000009-Z');
   expect(await fetchYear()).toMatchObject({ kind: 'meter-conflict' });
   expect(app.sqlite.countRows('readings')).toBe(24);
+});
+
+test('a file previewed while a download finishes can still be confirmed', async () => {
+  await app.previewFile(toEleringCsv(buildConstantSeries('2025-06-01', '2025-06-01', 3)));
+  await fetchYear();
+  await app.dispatch(confirmImport('merge'));
+  expect(await loadFirstKWh('2025-06-01')).toBe(3);
 });
 
 describe('an update', () => {

@@ -1,11 +1,11 @@
 import { AppError } from '@/lib/core/errors';
 import { getFullDownloadRange, getUpdateRange, type ImportPreview } from '@/lib/core/imports';
 import { combineSeries, summarizeSeries, trimSeries } from '@/lib/core/time/hourly-series';
-import type { Meter } from '@/types/consumption';
+import type { ImportDraft, Meter } from '@/types/consumption';
 import type { HourlySeries } from '@/types/time';
 
 import { createThunk } from '../create-thunk';
-import { confirmImport, previewImport } from './import-thunks';
+import { loadImportPreview, writeImport } from './import-thunks';
 import { selectLatestApiImport } from '../selectors/import-selectors';
 
 export interface DownloadRequest {
@@ -25,15 +25,25 @@ export type DownloadOutcome =
 
 /** Stores the readings at once, unless they are another meter's: then the user decides. */
 const importReadings = createThunk(
-  async ({ dispatch }, downloaded: HourlySeries, meterEic: string): Promise<DownloadOutcome> => {
+  async (context, downloaded: HourlySeries, meterEic: string): Promise<DownloadOutcome> => {
     const series = trimSeries(downloaded);
     if (!series) throw new AppError('no-meter-readings', 'no hour of the range has a value');
     const rowCount = summarizeSeries(series).knownHourCount;
-    const preview = await dispatch(
-      previewImport({ source: 'api', fileName: null, meterEic, series, rowCount, skippedRows: [] }),
-    );
-    if (preview.conflictingMeterEics.length > 0) return { kind: 'meter-conflict', preview };
-    await dispatch(confirmImport('merge'));
+    const draft: ImportDraft = {
+      source: 'api',
+      fileName: null,
+      meterEic,
+      series,
+      rowCount,
+      skippedRows: [],
+    };
+    const preview = await loadImportPreview(context, draft);
+    if (preview.conflictingMeterEics.length > 0) {
+      context.scope.importDraft = draft;
+      return { kind: 'meter-conflict', preview };
+    }
+    // The held draft is left alone: it may be a file whose preview is open.
+    await context.runWrite(() => writeImport(context, draft, 'merge'));
     return { kind: 'stored', preview };
   },
 );

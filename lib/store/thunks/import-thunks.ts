@@ -3,18 +3,35 @@ import { maskErrors } from '@/lib/core/errors';
 import { buildImportPreview } from '@/lib/core/imports';
 import type { ImportDraft, ImportMode } from '@/types/consumption';
 
-import { createThunk } from '../create-thunk';
+import { createThunk, type ThunkContext } from '../create-thunk';
 import { selectImports } from '../selectors/import-selectors';
 import { setImports } from '../slices/imports-slice';
 
+export async function loadImportPreview(
+  { getState, repositories }: ThunkContext,
+  draft: ImportDraft,
+) {
+  const stored = await repositories.readings.loadConsumption(draft.series);
+  return buildImportPreview(draft, stored, selectImports(getState()));
+}
+
+/** Must be called inside `runWrite`. */
+export async function writeImport(
+  { dispatch, services, repositories }: ThunkContext,
+  draft: ImportDraft,
+  mode: ImportMode,
+) {
+  dispatch(
+    setImports(await repositories.imports.saveImport(draft, mode, services.clock.getTime())),
+  );
+}
+
 /** Holds `draft` for `confirmImport` and returns its preview. Nothing is stored yet. */
-export const previewImport = createThunk(
-  async ({ getState, repositories, scope }, draft: ImportDraft) => {
-    const stored = await repositories.readings.loadConsumption(draft.series);
-    scope.importDraft = draft;
-    return buildImportPreview(draft, stored, selectImports(getState()));
-  },
-);
+export const previewImport = createThunk(async (context, draft: ImportDraft) => {
+  const preview = await loadImportPreview(context, draft);
+  context.scope.importDraft = draft;
+  return preview;
+});
 
 /** Resolves to null when the user closes the picker. */
 export const previewFileImport = createThunk(async ({ dispatch, services }) => {
@@ -37,19 +54,14 @@ export const previewFileImport = createThunk(async ({ dispatch, services }) => {
   return draft && dispatch(previewImport({ ...draft, source: 'csv' }));
 });
 
-export const confirmImport = createThunk(
-  ({ dispatch, services, repositories, scope, runWrite }, mode: ImportMode) =>
-    runWrite(async () => {
-      // A repeated call finds the draft gone, and a failed write leaves it for a retry.
-      if (!scope.importDraft) return;
-      const records = await repositories.imports.saveImport(
-        scope.importDraft,
-        mode,
-        services.clock.getTime(),
-      );
-      scope.importDraft = null;
-      dispatch(setImports(records));
-    }),
+export const confirmImport = createThunk((context, mode: ImportMode) =>
+  context.runWrite(async () => {
+    const { scope } = context;
+    // A repeated call finds the draft gone, and a failed write leaves it for a retry.
+    if (!scope.importDraft) return;
+    await writeImport(context, scope.importDraft, mode);
+    scope.importDraft = null;
+  }),
 );
 
 export const deleteImport = createThunk(({ dispatch, repositories, runWrite }, id: number) =>
