@@ -1,17 +1,16 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Period } from '@/lib/core/comparison/period';
 import type { ImportPreview } from '@/lib/core/imports';
+import type { PlanRequest } from '@/lib/core/plan';
 import type { PriceResolution } from '@/lib/core/prices/day-prices';
 
 import type { CatalogueEntry } from './package';
 
 /** An action that may need Pro. The paywall carries it out after a purchase. */
 export type GatedAction =
-  | { feature: 'period'; period: Period }
-  | { feature: 'alternatives'; count: number; source: 'catalogue' | 'manual' }
-  | { feature: 'custom-period' | 'alerts' | 'market' | 'risk' };
+  | Exclude<PlanRequest, { feature: 'alternatives' }>
+  | { feature: 'alternatives'; count: number; source: 'catalogue' | 'manual' };
 
 export type ResultSource = 'saved' | 'market';
 

@@ -13,7 +13,7 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
-  action?: { label: string; isBusy?: boolean; onPress(): void };
+  action?: { label: string; onPress(): void };
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {

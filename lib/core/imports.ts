@@ -8,6 +8,7 @@ import {
   getDayRange,
   getLastDay,
   getMonthRange,
+  getStartOfDay,
   getTrailingMonths,
 } from './time/tallinn-calendar';
 
@@ -63,7 +64,7 @@ export function buildImportPreview(
 
 /** Ends at the last midnight, because readings arrive about a day late. */
 export function getFullDownloadRange(now: Instant): TimeRange {
-  return getTrailingMonths(getDayRange(getCalendarDay(now)).from, 12);
+  return getTrailingMonths(getStartOfDay(now), 12);
 }
 
 /** Covers the hours after `previous` and those that could still be revised when it was fetched. */

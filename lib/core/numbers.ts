@@ -36,3 +36,10 @@ export function findMinBy<Item>(
   const values = items.map(getValue);
   return items[values.indexOf(Math.min(...values))];
 }
+
+export function findMaxBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): Item | undefined {
+  return findMinBy(items, (item) => -getValue(item));
+}

@@ -1,5 +1,5 @@
 import { useLocalizer } from '@/hooks/use-localizer';
-import { findMinBy } from '@/lib/core/numbers';
+import { findMaxBy } from '@/lib/core/numbers';
 import { isKnown } from '@/lib/core/time/hourly-series';
 
 import { TitledCard } from '../cards/TitledCard';
@@ -13,9 +13,9 @@ interface ConsumptionChartProps {
 
 export function ConsumptionChart({ title, points }: ConsumptionChartProps) {
   const { t, formatKWh } = useLocalizer();
-  const peak = findMinBy(
+  const peak = findMaxBy(
     points.filter(({ kWh }) => isKnown(kWh)),
-    ({ kWh }) => -kWh,
+    ({ kWh }) => kWh,
   );
   if (!peak) return null;
   const columns = points.map(({ kWh, label, axisLabel }): ChartColumn => ({

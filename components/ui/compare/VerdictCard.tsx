@@ -9,7 +9,8 @@ import { SummaryCard } from '../cards/SummaryCard';
 export function VerdictCard({ report, usage }: { report: ComparisonReport; usage: PeriodUsage }) {
   const localizer = useLocalizer();
   const { t, formatDayRange, formatEur, formatKWh, formatPercent } = localizer;
-  const { best, outcome, current } = report.seasonVerdict ?? report.verdict;
+  const verdict = report.seasonVerdict ?? report.verdict;
+  const { best, outcome, current } = verdict;
   const caption =
     outcome === 'switch' && current
       ? t('verdict.insteadOf', { amount: formatEur(current.totalWithFeesEur) })
@@ -20,7 +21,7 @@ export function VerdictCard({ report, usage }: { report: ComparisonReport; usage
     <>
       <SummaryCard
         label={t(report.seasonVerdict ? 'verdict.estimateLabel' : 'verdict.label')}
-        sentence={describeVerdict(localizer, report.seasonVerdict ?? report.verdict)}
+        sentence={describeVerdict(localizer, verdict)}
         figure={formatEur(best.totalWithFeesEur)}
         caption={`${caption}\n${formatDayRange(usage.range)}`}
         details={[

@@ -61,7 +61,7 @@ export function buildReport(input: ReportInput): ComparisonReport | null {
   const cheapestSpot =
     findCheapestSpot(offers, usage, vatPct) ?? findCheapestSpot(catalogueOffers, usage, vatPct);
 
-  const currentResult = results.find((result) => result.offer === current);
+  const currentResult = verdict.current;
   const maxTotalEur = Math.max(...results.map((result) => result.totalEur));
   const compareWithCurrent = (result: BacktestResult) => {
     if (!currentResult || result === currentResult) return { differenceEur: null, payback: null };

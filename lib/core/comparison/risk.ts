@@ -1,7 +1,7 @@
 import type { Offer } from '@/types/package';
 import type { HourlySeries, TimeRange } from '@/types/time';
 
-import { findMinBy } from '../numbers';
+import { findMaxBy } from '../numbers';
 import {
   backtestOffer,
   findCheapestWithFees,
@@ -101,7 +101,7 @@ export function buildRiskReport(
     }
   }
 
-  const worstYear = findMinBy(years, ({ spotEur }) => -spotEur);
+  const worstYear = findMaxBy(years, ({ spotEur }) => spotEur);
   if (!worstYear) return null;
   const spotWinCount = years.filter(({ spotEur, fixedEur }) => spotEur < fixedEur).length;
   return {

@@ -3,14 +3,14 @@ import type { HourlySeries, Instant, TimeRange } from '@/types/time';
 
 import { findHourRuns, getHourIndex, isKnown } from '../time/hourly-series';
 import { containsInstant, DAY_MS, joinRanges, splitRange } from '../time/range';
-import { getCalendarDay, getDayRange } from '../time/tallinn-calendar';
+import { getStartOfDay } from '../time/tallinn-calendar';
 
 /** A month of quarters is 0.5 MB, which a slow connection can deliver within the timeout. */
 const MAX_REQUEST_DURATION_MS = 31 * DAY_MS;
 
 /** A price fetched at `now` is final if its period starts before this instant: its day has ended. */
 export function getFinalityCutoff(now: Instant): Instant {
-  return getDayRange(getCalendarDay(now)).from;
+  return getStartOfDay(now);
 }
 
 /**

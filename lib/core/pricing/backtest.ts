@@ -1,7 +1,7 @@
 import type { Offer } from '@/types/package';
 import type { CalendarMonth } from '@/types/time';
 
-import { findMinBy, sumBy } from '../numbers';
+import { findMaxBy, findMinBy, sumBy } from '../numbers';
 import { getEffectiveCents, getEnergyCostEur, toGrossAmount } from './tariff';
 import type { PeriodUsage } from './usage';
 
@@ -75,12 +75,12 @@ export function findCheapestSpot(
   return rankOffers(spotOffers, usage, vatPct)[0];
 }
 
-export function findCheapestWithFees<Result extends BacktestResult>(
-  results: readonly Result[],
-): Result | undefined {
+export function findCheapestWithFees(
+  results: readonly BacktestResult[],
+): BacktestResult | undefined {
   return findMinBy(results, (result) => result.totalWithFeesEur);
 }
 
 export function findMostExpensiveMonth(result: BacktestResult): MonthCost | undefined {
-  return findMinBy(result.monthly, (month) => -month.eur);
+  return findMaxBy(result.monthly, (month) => month.eur);
 }

@@ -43,6 +43,10 @@ export function getDayRange(firstDay: CalendarDay, lastDay: CalendarDay = firstD
   return { from: getInstantAt(firstDay, 0), to: getInstantAt(addDays(lastDay, 1), 0) };
 }
 
+export function getStartOfDay(instant: Instant): Instant {
+  return getInstantAt(getCalendarDay(instant), 0);
+}
+
 /** Returns the range that ends at `to` and starts at the same clock time `monthCount` months earlier. */
 export function getTrailingMonths(to: Instant, monthCount: number): TimeRange {
   const firstDay = addCalendarMonths(getCalendarDay(to), -monthCount);
