@@ -144,6 +144,24 @@ describe('refusals', () => {
     );
   });
 
+  test.each([
+    'Aeg;kWh\n01.01.2026 23:00;1\n01.01.2026 24:00;1',
+    'Kuupäev;Kell;kWh\n01.01.2026;23:00;1\n01.01.2026;24:00;1',
+    'Kuupäev;Kell;kWh\n01.01.2026;23.00;1\n01.01.2026;24.00;1',
+  ])('times that run to 24:00 are refused in %j', (text) => {
+    expect(() => parseConsumptionCsv(text)).toThrow('ambiguous-columns');
+  });
+
+  test.each([
+    'Kuupäev;Algus;Lõpp;kWh\n01.01.2026;21:00;22:00;1\n01.01.2026;22:00;23:00;1\n01.01.2026;23:00;24:00;1',
+    'Aeg;kWh\n01.01.2026 21:00-22:00;1\n01.01.2026 22:00-23:00;1\n01.01.2026 23:00-24:00;1',
+  ])("24:00 as an interval's end is accepted in %j", (text) => {
+    expect(parseConsumptionCsv(text)).toMatchObject({
+      rowCount: 3,
+      series: { from: Date.parse('2026-01-01T21:00+02:00') },
+    });
+  });
+
   test("a re-save that dropped the fractions' leading zeros is refused", () => {
     const resaved = toEleringCsv(buildConstantSeries('2026-06-01', '2026-06-07', 0.064))
       .replace('kWh', 'kWh,')

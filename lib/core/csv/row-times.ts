@@ -1,3 +1,4 @@
+import { AppError } from '../errors';
 import { findDatePrefix, parseDate, type SlashOrder } from './date-text';
 import type { Table } from './table';
 import { getTimestampText } from './time-columns';
@@ -85,6 +86,9 @@ export function readRowTimes({ dataRows, timeColumns }: Table): Int32Array {
       const timeText = text.slice(date.text.length);
       time = timesByText.get(timeText) ?? parseTimeOfDay(timeText);
       if (!time) return;
+      if (time.isEndOfDay) {
+        throw new AppError('ambiguous-columns', 'times run to 24:00, so they are not start times');
+      }
       timesByText.set(timeText, time);
     }
 

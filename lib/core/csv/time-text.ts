@@ -4,6 +4,8 @@ export interface TimeOfDay {
   /** From the date's midnight: on Tallinn's clock, or in UTC when `hasOffset` is true. */
   minutes: number;
   hasOffset: boolean;
+  /** Written as 24:00, which can only end an interval. */
+  isEndOfDay: boolean;
 }
 
 const CLOCK = '(\\d\\d?)(?:[:.]([0-5]?\\d))?(?:[:.]([0-5]\\d(?:\\.\\d+)?))?';
@@ -18,7 +20,7 @@ export function startsWithTime(text: string): boolean {
 /** Parses what follows the date in a timestamp. Spreadsheets write midnight as no time at all. */
 export function parseTimeOfDay(text: string): TimeOfDay | null {
   const normalized = text.replace(/\s+/g, ' ').trim().replace(/,$/, '').toLowerCase();
-  if (normalized === '') return { minutes: 0, hasOffset: false };
+  if (normalized === '') return { minutes: 0, hasOffset: false, isEndOfDay: false };
   const match = TIME_PATTERN.exec(normalized);
   if (!match) return null;
 
@@ -39,5 +41,9 @@ export function parseTimeOfDay(text: string): TimeOfDay | null {
   if (clockMinutes > MINUTES_PER_DAY) return null;
 
   const offset = (Number(offsetHours) * 60 + Number(offsetMinutes)) * (sign === '-' ? -1 : 1);
-  return { minutes: clockMinutes - offset, hasOffset: Boolean(zoneName ?? sign) };
+  return {
+    minutes: clockMinutes - offset,
+    hasOffset: Boolean(zoneName ?? sign),
+    isEndOfDay: hourOfDay === 24,
+  };
 }
